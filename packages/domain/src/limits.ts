@@ -1,0 +1,34 @@
+export const SECOND_MS = 1000;
+export const MINUTE_MS = 60 * SECOND_MS;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Every size, rate and duration of the product. A test holds the numbers in firestore.rules to these. */
+export const limits = {
+  messageLength: 1000,
+  noteLength: 140,
+  reportDetailsLength: 500,
+  articleBodyBytes: 100_000,
+  languages: 10,
+  topics: 30,
+
+  messageBurst: 20,
+  messageIntervalMs: SECOND_MS,
+  requestsPerHour: 20,
+
+  offerMs: 60 * SECOND_MS,
+  requestMs: 10 * MINUTE_MS,
+  missedOffers: 3,
+  leaseMs: 3 * MINUTE_MS,
+  recentChatMs: DAY_MS,
+
+  chatMs: 20 * MINUTE_MS,
+  extensionMs: 10 * MINUTE_MS,
+  extensions: 2,
+  extendAnswerMs: 60 * SECOND_MS,
+  peerGoneMs: 2 * MINUTE_MS,
+
+  transcriptMs: 10 * MINUTE_MS,
+  archiveMs: 30 * DAY_MS,
+  usernameHoldMs: 30 * DAY_MS,
+} as const;
