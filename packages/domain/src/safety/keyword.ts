@@ -1,0 +1,14 @@
+import { z } from "zod";
+
+const tidy = z.string().trim().toLowerCase();
+
+/** A document of the `keywords` collection, as an editor types it in the database console. */
+export const keywordSchema = z.object({
+  term: z.string().trim().min(1).max(200),
+  level: tidy.pipe(z.enum(["concerning", "emergency", "toxic"])),
+  // Only a label for editors: every term applies in every chat, so a missing one must not drop the term.
+  language: tidy.catch(""),
+});
+
+export type Keyword = z.infer<typeof keywordSchema>;
+export type Level = Keyword["level"];
