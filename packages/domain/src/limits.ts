@@ -18,6 +18,7 @@ export const limits = {
 
   offerMs: 60 * SECOND_MS,
   requestMs: 10 * MINUTE_MS,
+  rematchMs: 30 * SECOND_MS,
   missedOffers: 3,
   leaseMs: 3 * MINUTE_MS,
   recentChatMs: DAY_MS,
@@ -27,8 +28,11 @@ export const limits = {
   extensions: 2,
   extendAnswerMs: 60 * SECOND_MS,
   peerGoneMs: 2 * MINUTE_MS,
+  cardGapMs: 5 * MINUTE_MS,
+  outageMarkMs: 30 * SECOND_MS,
 
   transcriptMs: 10 * MINUTE_MS,
+  closedRequestMs: DAY_MS,
   archiveMs: 30 * DAY_MS,
   usernameHoldMs: 30 * DAY_MS,
 } as const;

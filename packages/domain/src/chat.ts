@@ -1,0 +1,121 @@
+import type { ChatView, Crisis, ExtendAsk, Rating, Seated, Side, SummaryView } from "./activity";
+import { limits, SECOND_MS } from "./limits";
+import { Refusal } from "./refusal";
+import type { AvatarId } from "./user";
+
+type Seat = {
+  /** Random and made for this chat: the only id of a student that their peer sees. */
+  id: string;
+  username: string;
+  avatarId: AvatarId;
+  lastCard: { level: Exclude<Crisis, "none">; about: Side; at: number } | null;
+};
+
+/** `chats/{id}`, under its request's id. No device reads it. */
+export type Chat = {
+  id: string;
+  campusId: string;
+  topicId: string;
+  note: string | null;
+  seekerId: string;
+  helperId: string;
+  seats: Record<Side, Seat>;
+  state: "active" | "extend_pending" | "ended" | "closed_by_moderator";
+  startedAt: number;
+  endsAt: number;
+  extensions: number;
+  extend: ExtendAsk | null;
+  endedAt: number | null;
+  seekerRating: Rating | null;
+  helperRating: Rating | null;
+  /** Moderators have a case under the same id. */
+  hasCase: boolean;
+  archived: boolean;
+  dueAt: number;
+};
+
+export type ExtendAnswer = "ask" | "agree" | "decline";
+
+export const sides = ["seeker", "helper"] as const;
+
+export function otherSide(side: Side): Side {
+  return side === "seeker" ? "helper" : "seeker";
+}
+
+export function uidOn(chat: Chat, side: Side): string {
+  return chat[`${side}Id`];
+}
+
+export function isLive(chat: Chat, now: number): boolean {
+  return chat.endedAt === null && now < chat.endsAt;
+}
+
+export function chatDueAt(chat: Chat): number {
+  if (chat.endedAt !== null) return chat.endedAt + (chat.archived ? limits.archiveMs : limits.transcriptMs);
+  return Math.min(chat.endsAt, chat.extend?.outcome === "pending" ? chat.extend.expiresAt : Infinity);
+}
+
+/** The first ending stands, and a late one grants no time. */
+export function afterEnding(chat: Chat, now: number, state: "ended" | "closed_by_moderator" = "ended"): Chat {
+  return chat.endedAt === null ? { ...chat, state, endedAt: Math.min(now, chat.endsAt) } : chat;
+}
+
+function closeAsk(chat: Chat, ask: ExtendAsk, outcome: ExtendAsk["outcome"]): Chat {
+  return { ...chat, state: "active", extend: { ...ask, outcome } };
+}
+
+export function afterDeadlines(chat: Chat, now: number): Chat {
+  if (!isLive(chat, now)) return afterEnding(chat, now);
+  const ask = chat.extend;
+  return ask?.outcome === "pending" && now >= ask.expiresAt ? closeAsk(chat, ask, "timed_out") : chat;
+}
+
+/** Two asks that cross are an agreement. Declining one's own ask takes it back. */
+export function afterExtendAnswer(stored: Chat, side: Side, answer: ExtendAnswer, now: number): Chat {
+  const chat = afterDeadlines(stored, now);
+  if (!isLive(chat, now)) throw new Refusal("chat_over");
+  const ask = chat.extend;
+  if (ask?.outcome === "pending") {
+    if (answer === "decline") return closeAsk(chat, ask, "declined");
+    if (ask.by === side) return chat;
+    return {
+      ...closeAsk(chat, ask, "agreed"),
+      endsAt: chat.endsAt + limits.extensionMs,
+      extensions: chat.extensions + 1,
+    };
+  }
+  if (answer === "decline") return chat;
+  if (answer === "agree") throw new Refusal("extend_gone");
+  if (chat.extensions >= limits.extensions) throw new Refusal("extend_limit");
+  const expiresAt = Math.min(now + limits.extendAnswerMs, chat.endsAt);
+  return { ...chat, state: "extend_pending", extend: { by: side, expiresAt, outcome: "pending" } };
+}
+
+export function secondsOf(startedAt: number, endedAt: number): number {
+  return Math.max(0, Math.round((endedAt - startedAt) / SECOND_MS));
+}
+
+function seated(chat: Chat, side: Side): Seated {
+  const { id: seat, username, avatarId } = chat.seats[otherSide(side)];
+  const { id, topicId, startedAt } = chat;
+  return { id, topicId, startedAt, side, seat: chat.seats[side].id, peer: { seat, username, avatarId } };
+}
+
+export function chatViewFor(chat: Chat, side: Side): ChatView {
+  const { note, endsAt, extensions, extend } = chat;
+  return { ...seated(chat, side), note, endsAt, extensions, extend };
+}
+
+export function summaryFor(chat: Chat, side: Side, endedAt: number): SummaryView {
+  const byPeers = endedAt < chat.endsAt ? "left" : "time";
+  return {
+    ...seated(chat, side),
+    endedAt,
+    ending: chat.state === "closed_by_moderator" ? "moderator" : byPeers,
+    seconds: secondsOf(chat.startedAt, endedAt),
+    cardShown: chat.seats[side].lastCard !== null,
+    rating: null,
+    blocked: false,
+    reported: false,
+  };
+}

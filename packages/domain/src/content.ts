@@ -1,0 +1,63 @@
+import { z } from "zod";
+import { countrySchema } from "./crisisContacts";
+import { instantSchema } from "./instant";
+import { limits } from "./limits";
+import { tidyLine, tidyText } from "./text";
+
+// Editors type these documents by hand, so case and spacing are forgiven and extra fields are optional.
+const line = z.string().overwrite(tidyLine).min(1);
+const optionalLine = z
+  .string()
+  .nullish()
+  .transform((text) => tidyLine(text ?? "") || null);
+const word = z.string().overwrite((text) => tidyLine(text).toLowerCase().replace(/[ -]/g, "_"));
+
+export const topicSchema = z.object({ id: z.string(), label: line, order: z.number().catch(1000) });
+export type Topic = z.infer<typeof topicSchema>;
+
+export const promptSchema = z.object({
+  id: z.string(),
+  topicId: optionalLine,
+  kind: word.pipe(z.enum(["facilitator", "suggested_reply"])),
+  text: line,
+  authorCredential: optionalLine,
+});
+export type Prompt = z.infer<typeof promptSchema>;
+
+export const articleSchema = z.object({
+  id: z.string(),
+  title: line,
+  category: line,
+  summary: optionalLine,
+  topics: z.array(line).default([]),
+  bodyMarkdown: z
+    .string()
+    .overwrite(tidyText)
+    .min(1)
+    .refine(
+      (body) => new TextEncoder().encode(body).length <= limits.articleBodyBytes,
+      `A body can be up to ${limits.articleBodyBytes / 1000} kB.`,
+    ),
+  publishedAt: instantSchema,
+});
+export type Article = z.infer<typeof articleSchema>;
+
+export const resourceKindSchema = z.enum(["emergency", "counseling", "health", "other"]);
+
+export const resourceSchema = z.object({
+  id: z.string(),
+  /** Null on a resource that all campuses share. */
+  campusId: optionalLine,
+  /** Keeps a shared resource to the campuses of one country. */
+  country: z.string().trim().toUpperCase().pipe(countrySchema).nullable().default(null),
+  name: line,
+  kind: word.pipe(resourceKindSchema),
+  description: optionalLine,
+  phone: optionalLine,
+  /** A number that takes text messages. */
+  text: optionalLine,
+  url: optionalLine,
+  hours: optionalLine,
+  pinned: z.boolean().default(false),
+});
+export type Resource = z.infer<typeof resourceSchema>;

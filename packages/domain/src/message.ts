@@ -1,0 +1,45 @@
+import { z } from "zod";
+import { instantSchema } from "./instant";
+import { limits } from "./limits";
+
+/** `chats/{id}/messages/{id}`. Senders and audiences are seat ids. */
+export const messageSchema = z.object({
+  id: z.string(),
+  /** A seat, or "system". */
+  senderId: z.string(),
+  kind: z.enum(["text", "safety"]),
+  /** Empty on a safety card, whose words depend on who reads it. */
+  body: z.string(),
+  audience: z.array(z.string()),
+  /** Unchecked text was released during an outage: the reader's app screens it. */
+  delivery: z.enum(["delivered", "withheld", "unchecked"]),
+  flagLevel: z.enum(["none", "concerning", "emergency", "toxic"]),
+  /** On a safety card, the seat that it is meant to help. */
+  about: z.string().optional(),
+  createdAt: instantSchema,
+});
+export type ChatLine = z.infer<typeof messageSchema>;
+
+/** Oldest first, with a card after the text that brought it. */
+export function byArrival(a: ChatLine, b: ChatLine): number {
+  return a.createdAt - b.createdAt || Number(a.kind === "safety") - Number(b.kind === "safety");
+}
+
+/** `chats/{id}/senders/{uid}`: all that an ordinary send needs, and the rate budget of both paths. */
+export type Sender = {
+  seat: string;
+  peerSeat: string;
+  campusId: string;
+  /** The chat's end, or 0 once it has ended. */
+  openUntil: number;
+  /** When the sender's last message would have gone at one a second. */
+  budgetAt: number;
+  /** The message that last spent budget, so that one spend cannot pay for a whole batch. */
+  spentOn: string | null;
+};
+
+/** The new `budgetAt` after one more message, or null past the burst. */
+export function spendBudget(budgetAt: number, now: number): number | null {
+  const next = Math.max(budgetAt + limits.messageIntervalMs, now);
+  return next - now <= (limits.messageBurst - 1) * limits.messageIntervalMs ? next : null;
+}
