@@ -1,0 +1,123 @@
+import type { Href } from "expo-router";
+import { BottomTabBarHeightContext } from "expo-router/js-tabs";
+import { type ReactNode, use, useState } from "react";
+import { type ScrollViewProps, View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { goBack } from "@/lib/goBack";
+import { usePageTitle } from "@/lib/usePageTitle";
+import { themedStyles } from "@/theme/themedStyles";
+import { sizes, space, type SpaceName } from "@/theme/tokens";
+import { Divider } from "./Divider";
+import { Column } from "./Layout";
+import { ScreenHeader } from "./ScreenHeader";
+
+type Props = {
+  /** Names the header and the browser's tab, so it never holds anything private. */
+  title: string;
+  /** "bar" has a back button, "large" is a tab's title. */
+  header?: "bar" | "large" | "none";
+  /** Where Back leads when there is no history, or what it does instead, or false for no button. */
+  back?: Href | (() => void) | false;
+  /** In place of the header's title. */
+  headerContent?: ReactNode;
+  /** At the header's far end. */
+  actions?: ReactNode;
+  /** Stays near the thumb, above the keyboard. */
+  footer?: ReactNode;
+  /** False for a body that scrolls by itself, such as a list; it then gets no padding. */
+  scroll?: boolean;
+  refreshControl?: ScrollViewProps["refreshControl"];
+  gap?: SpaceName;
+  /** Uses the whole window in place of the centered column. */
+  wide?: boolean;
+  children?: ReactNode;
+};
+
+export function Screen({
+  title,
+  header = "bar",
+  back = "/",
+  headerContent,
+  actions,
+  footer,
+  scroll = true,
+  refreshControl,
+  gap = "lg",
+  wide,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
+  usePageTitle(title);
+
+  const bottom = aboveTabs ? 0 : insets.bottom;
+  const column = !wide && styles.column;
+  const onBack =
+    back === false || header !== "bar" ? undefined : typeof back === "function" ? back : () => goBack(back);
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.page,
+        {
+          paddingTop: insets.top,
+          paddingBottom: bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      {header !== "none" && (
+        <View style={column}>
+          <ScreenHeader
+            title={title}
+            large={header === "large"}
+            onBack={onBack}
+            content={headerContent}
+            actions={actions}
+          />
+        </View>
+      )}
+      {header === "bar" && <Divider />}
+      {scroll ? (
+        <KeyboardAwareScrollView
+          bottomOffset={footerHeight + space.xxxl}
+          keyboardShouldPersistTaps="handled"
+          refreshControl={refreshControl}
+          style={styles.fill}
+          contentContainerStyle={styles.stretch}
+        >
+          <Column gap={gap} style={[styles.body, header === "large" && styles.underLargeTitle, column]}>
+            {children}
+          </Column>
+        </KeyboardAwareScrollView>
+      ) : (
+        <View style={[styles.fill, column]}>{children}</View>
+      )}
+      {footer && (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <Column
+            style={[styles.footer, column]}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </Column>
+        </KeyboardStickyView>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.canvas },
+  column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
+  fill: { flex: 1 },
+  stretch: { flexGrow: 1 },
+  body: { flexGrow: 1, padding: space.lg },
+  underLargeTitle: { paddingTop: space.xs },
+  footer: { padding: space.lg, paddingTop: space.md, backgroundColor: colors.canvas },
+}));

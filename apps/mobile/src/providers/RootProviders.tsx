@@ -1,0 +1,36 @@
+import { OverlayProvider } from "@gluestack-ui/overlay";
+import { ToastProvider } from "@gluestack-ui/toast";
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { KeyboardProvider } from "react-native-keyboard-controller";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { ThemeScope } from "@/theme/ThemeScope";
+import { queryClient } from "./queryClient";
+import { type Services, ServicesContext } from "./services";
+
+export function RootProviders({
+  services,
+  children,
+}: {
+  services: Services;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <GestureHandlerRootView>
+          <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+            <KeyboardProvider>
+              <ThemeScope>
+                <OverlayProvider>
+                  <ToastProvider>{children}</ToastProvider>
+                </OverlayProvider>
+              </ThemeScope>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
