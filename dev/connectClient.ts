@@ -1,0 +1,21 @@
+import { type Client, createClient } from "@porchlight/client/client";
+import { initializeApp } from "firebase/app";
+import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from "firebase/auth";
+import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
+import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
+import { type Addresses, firebaseOptions, urlOf } from "./addresses";
+
+/** One device's client on the emulators. Each client of a process needs a name of its own. */
+export function connectClient(
+  addresses: Addresses,
+  { name, persistence = inMemoryPersistence }: { name?: string; persistence?: Persistence },
+): Client {
+  const app = initializeApp(firebaseOptions, name);
+  const auth = initializeAuth(app, { persistence });
+  const db = getFirestore(app);
+  const functions = getFunctions(app);
+  connectAuthEmulator(auth, urlOf(addresses, "auth"), { disableWarnings: true });
+  connectFirestoreEmulator(db, addresses.host, addresses.ports.firestore);
+  connectFunctionsEmulator(functions, addresses.host, addresses.ports.functions);
+  return createClient({ auth, db, functions });
+}

@@ -1,0 +1,33 @@
+import { mkdir, rm } from "node:fs/promises";
+import { bundleServer } from "./bundleServer";
+import { type Running, startEmulators } from "./emulators";
+import { checkPrerequisites } from "./prerequisites";
+import { addressesOf, fromRoot, type StackKind } from "./settings";
+
+/**
+ * Starts the emulators with the real rules and functions, and the stand-ins for push and the scheduler.
+ * A dev stack keeps its data and follows edits; a test stack starts empty.
+ */
+export async function startStack(kind: StackKind): Promise<Running> {
+  const addresses = addressesOf(kind);
+  await checkPrerequisites(addresses);
+
+  const name = `stack-${addresses.ports.app}`;
+  const folder = fromRoot("dev/dist", name);
+  await rm(folder, { recursive: true, force: true });
+  await mkdir(fromRoot(".data"), { recursive: true });
+
+  const stopBundling = await bundleServer(addresses, folder, kind === "dev");
+  try {
+    const emulators = await startEmulators(
+      addresses,
+      folder,
+      kind === "dev" ? fromRoot(".data", name) : undefined,
+    );
+    void emulators.ended.then(stopBundling);
+    return emulators;
+  } catch (error) {
+    await stopBundling();
+    throw error;
+  }
+}
