@@ -3,12 +3,14 @@ import { limits, SECOND_MS } from "./limits";
 import { Refusal } from "./refusal";
 import type { AvatarId } from "./user";
 
+export type ShownCard = { level: Exclude<Crisis, "none">; about: Side; at: number };
+
 type Seat = {
   /** Random and made for this chat: the only id of a student that their peer sees. */
   id: string;
   username: string;
   avatarId: AvatarId;
-  lastCard: { level: Exclude<Crisis, "none">; about: Side; at: number } | null;
+  cards: ShownCard[];
 };
 
 /** `chats/{id}`, under its request's id. No device reads it. */
@@ -91,7 +93,17 @@ export function afterExtendAnswer(stored: Chat, side: Side, answer: ExtendAnswer
   return { ...chat, state: "extend_pending", extend: { by: side, expiresAt, outcome: "pending" } };
 }
 
-export function secondsOf(startedAt: number, endedAt: number): number {
+/** Who gets a safety card: both in an emergency, else its subject, and nobody who has just seen its like. */
+export function cardAudience(chat: Chat, card: ShownCard): Side[] {
+  const covers = (shown: ShownCard): boolean =>
+    shown.about === card.about &&
+    card.at - shown.at < limits.cardGapMs &&
+    (shown.level === "emergency" || card.level === "concerning");
+  const meant = card.level === "emergency" ? sides : [card.about];
+  return meant.filter((side) => !chat.seats[side].cards.some(covers));
+}
+
+function secondsOf(startedAt: number, endedAt: number): number {
   return Math.max(0, Math.round((endedAt - startedAt) / SECOND_MS));
 }
 
@@ -113,7 +125,7 @@ export function summaryFor(chat: Chat, side: Side, endedAt: number): SummaryView
     endedAt,
     ending: chat.state === "closed_by_moderator" ? "moderator" : byPeers,
     seconds: secondsOf(chat.startedAt, endedAt),
-    cardShown: chat.seats[side].lastCard !== null,
+    cardShown: chat.seats[side].cards.length > 0,
     rating: null,
     blocked: false,
     reported: false,

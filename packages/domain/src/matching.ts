@@ -17,6 +17,8 @@ export type ChatRequest = {
   offeredTo: string | null;
   offerExpiresAt: number | null;
   declinedBy: string[];
+  /** Its note was flagged, so moderators have a case under the same id. */
+  hasCase: boolean;
   createdAt: number;
   expiresAt: number;
   dueAt: number;

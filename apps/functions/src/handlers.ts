@@ -1,0 +1,33 @@
+import type { CallName, SendCallName } from "@porchlight/domain/calls";
+import { createProfile, freeUsernames } from "./account/createProfile";
+import { blockPeer, dismissSummary, rateChat } from "./chat/afterwards";
+import { endChat, extendChat, worryAboutPeer } from "./chat/controls";
+import { sendMessage } from "./chat/deliver";
+import type { Handlers } from "./handler";
+import { renewLease, saveDevice, setAvailability } from "./matching/availability";
+import { answerOffer } from "./matching/answerOffer";
+import { cancelRequest, requestChat } from "./matching/requestChat";
+
+const answerOnly = async (): Promise<void> => {};
+
+export const sendHandlers: Handlers<SendCallName> = { sendMessage, probeCheck: answerOnly };
+
+export const apiHandlers: Handlers<Exclude<CallName, SendCallName>> = {
+  syncClock: answerOnly,
+  freeUsernames,
+  createProfile,
+
+  requestChat,
+  cancelRequest,
+  answerOffer,
+  setAvailability,
+  renewLease,
+  saveDevice,
+
+  extendChat,
+  endChat,
+  worryAboutPeer,
+  rateChat,
+  blockPeer,
+  dismissSummary,
+};
