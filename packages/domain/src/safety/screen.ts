@@ -1,44 +1,44 @@
-import { find } from "linkifyjs";
+import { findBuiltIn } from "./builtIn";
+import { createTermFinder } from "./editorTerms";
 import type { Keyword, Level } from "./keyword";
+import { mask } from "./mask/mask";
+import { fold, originalSpan } from "./text/fold";
+import { splitWords } from "./text/words";
 
 export type Verdict = {
   crisis: "none" | "concerning" | "emergency";
   withheld: boolean;
   /** The text with links, phone numbers, e-mail addresses and handles masked. */
   body: string;
-  /** `start` and `end` are offsets in `body`. */
+  /** In reading order. `start` and `end` are offsets in `body`, and matches may overlap. */
   matches: { term: string; level: Level; start: number; end: number }[];
 };
 
 /** `readable` holds a campus's own phone numbers and addresses, which stay unmasked. */
 export type Screen = (text: string, readable?: readonly string[]) => Verdict;
 
-const builtIn: Keyword[] = [
-  { term: "kill myself", level: "emergency", language: "en" },
-  { term: "end my life", level: "emergency", language: "en" },
-  { term: "hopeless", level: "concerning", language: "en" },
-  { term: "hate myself", level: "concerning", language: "en" },
-  { term: "kys", level: "toxic", language: "en" },
-  { term: "fuck you", level: "toxic", language: "en" },
-];
-
+/** A screen of the built-in lists and the editors' terms. Build it once for each list, not for each message. */
 export function createScreen(keywords: readonly Keyword[] = []): Screen {
-  const terms = new Map([...builtIn, ...keywords].map((keyword) => [keyword.term.toLowerCase(), keyword]));
+  const findTerms = createTermFinder(keywords);
+
   return (text, readable = []) => {
-    const body = find(text)
-      .filter((link) => !readable.includes(link.value))
-      .reduce((rest, link) => rest.replace(link.value, "[link hidden]"), text)
-      .replace(/\+?\(?\d(?:[ ().-]{0,2}\d){6,}/g, (run) => (readable.includes(run) ? run : "[phone hidden]"));
-    const words = [...body.matchAll(/[\p{L}\p{N}]+/gu)];
-    const matches = words.flatMap((first, at) =>
-      words.slice(at, at + 6).flatMap((last) => {
-        const end = last.index + last[0].length;
-        const found = terms.get(body.slice(first.index, end).toLowerCase());
-        return found ? [{ term: found.term, level: found.level, start: first.index, end }] : [];
-      }),
+    // Words are read before masking, so that a cry for help that looks like a link still counts.
+    const folded = fold(text);
+    const words = splitWords(folded.text);
+    const listed = findTerms(folded.text, words);
+    const builtIn = findBuiltIn(folded.text, words).filter(
+      (hit) =>
+        !listed.some(
+          ({ level, start, end }) => level === hit.level && start === hit.start && end === hit.end,
+        ),
     );
+
+    const { body, locate } = mask(text, folded, readable);
+    const matches = [...listed, ...builtIn]
+      .sort((a, b) => a.start - b.start)
+      .map((hit) => ({ term: hit.term, level: hit.level, ...locate(originalSpan(folded, hit)) }));
     const has = (level: Level): boolean => matches.some((match) => match.level === level);
-    const crisis = has("emergency") ? "emergency" : has("concerning") ? "concerning" : "none";
+    const crisis = (["emergency", "concerning"] as const).find(has) ?? "none";
     return { crisis, withheld: has("toxic"), body, matches };
   };
 }

@@ -1,0 +1,28 @@
+import type { PhraseList } from "../match/graph";
+
+/** Each of these acts on the crisis phrases whose last word it takes in. */
+export const crisisContext: PhraseList = {
+  act: "<killMyself>, <suicidal>, <suicide>, die, be_dead, overdose~, end|ending it, hurt|cut|harm <myself>",
+  distant: `
+    am|do|did|would|will|could|have|was not <intend>? <act>, never|no_longer <intend>|tried_to|wanted_to? <act>
+    no|not_have_a|not_have_any plan|plans|intention|desire to|of <act>
+    used_to <intend>? <act>, wanted|was_going|was_about to <act>, thought about|of <act>
+    <act> <any>? <any>? <any>? years|year|months ago, <act> last year|semester|summer|spring|fall|winter
+    <act> back? in high_school|middle_school|the_past, <act> when i was`,
+  figurative: `
+    die|dying|died of|from embarrassment|boredom|laughter|cringe|shame|cuteness|old_age, die|dying laughing
+    die on this|that hill, die for <end>, kill~ <myself>|<yourself> laughing|studying|working|at_the_gym
+    shoot~|shot <myself>|<yourself> in the foot, shoot~|shot <myself> a|an, top~ <myself> up
+    cut~ <myself>|<yourself> some|off|short|shaving|a_slice|a_piece|a_break|cooking|chopping|slack
+    cut|burned|burnt|hurt|injured|hit|scratched <myself> while? shaving|cooking|baking|playing|lifting|running|skiing|skating|by_accident|at_the_gym|at_practice
+    cut|burned|burnt|scratched <myself> on a|the|some, accidentally cut|burned|burnt|hurt|hit|stabbed <myself>
+    burn~|burnt <myself> out, drown~ <myself> in work|homework|coffee|music|schoolwork|books|studying
+    <number>|few|many|several|two|three|five|ten kms, the_end my life, the_end it_all, <suicide> squad|sprints|drills|doors|boys|squeeze
+    career|social|political|academic|gpa <suicide>, virgin|run|ran|running suicides, hopeless romantic|at|with
+    overdose~|od|oded|oding on caffeine|coffee|sugar|candy|chocolate|netflix|cuteness|tiktok, caffeine|sugar|cuteness overdose
+    great|economic|tropical depression, ideation session|phase|stage|process, carbon_monoxide detector|alarm
+    took|taken|swallowed 1|2|3|4 <pills>, took|taken all my <pills> today|this_morning|as_prescribed|on_time
+    in danger of, hit|hits|hitting me up|back|with_a_text, beats|beating me at|in|to, glue|nerf|water|nail|massage gun
+    reason|reasons|will|desire|motivation to live|go_on in|on|with|at|off|near|a|the, <cant> keep going to|back|out
+    <cant> keep on top, <cant> keep living in|with|at, will to live <any>_campus, take|took|taking the easy way_out on|with`,
+};

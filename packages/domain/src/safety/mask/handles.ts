@@ -1,0 +1,34 @@
+import { secretAt, type Secret } from "./secret";
+
+const signed =
+  /(?<![a-z\d@])(?:@+[\p{L}\d_]+(?:[.-][\p{L}\d_]+)*)+|(?<![^ (])\/?u\/[\w-]{3,}|(?<![\w.])[a-z][\w.]{1,31}#\d{4}\b/gu;
+// The at sign also just means "at", and the number sign "number".
+const notAHandle =
+  /^@(?:[\d.-]{1,5}(?:[ap]m?|ish)?|home|work|school|night|noon|midnight|lunch|dinner|the|my|me|you|least|all|.)$|^(?:room|apt|unit|order|ticket|case|section)#/;
+
+const service = String.raw`\b(?:insta(?:gram)?|ig|snap(?:chat)?|sc|discord|tiktok|twitter|telegram|kik|venmo|reddit|wechat|facebook|fb|gamertag|handle)`;
+const account = "(?: (?:name|handle|id|tag|user|username))?";
+const handle = String.raw`([a-z_]\w*(?:\.\w+)*)`;
+const afterService = new RegExp(
+  String.raw`${service}${account}(?: is|'s| es| at| ?[:=-]|,? it'?s|,? i'?m)? ?\b${handle}`,
+  "g",
+);
+const labelled = new RegExp(String.raw`${service}${account} ?[:=] ?${handle}(?= ?$|[,.!])`, "g");
+
+/** Handles with their sign, and names given with their service: "my snap is sam_04". */
+export function findHandles(folded: string): Secret[] {
+  // "My insta is depressing" names nobody, so a name in a sentence needs a digit, an underscore or a dot.
+  const inSentence = [...folded.matchAll(afterService)].filter((match) => {
+    const [whole, name = ""] = match;
+    const endsMessage = match.index + whole.length === folded.length;
+    return name.length > 3 && (/[\d_]/.test(name) || (name.includes(".") && endsMessage));
+  });
+  return [
+    ...[...folded.matchAll(signed)]
+      .filter(([text]) => !notAHandle.test(text))
+      .map((match) => secretAt(match, "handle")),
+    ...[...inSentence, ...folded.matchAll(labelled)].map((match) =>
+      secretAt(match, "handle", match[1]?.length),
+    ),
+  ];
+}

@@ -1,0 +1,55 @@
+import { find } from "linkifyjs";
+import { secretAt, type Secret } from "./secret";
+
+// Hundreds of ordinary words are also top-level domains, so "tired.so" and "home.today" read as links.
+// With nothing else to mark it as one, a name counts only if its ending is unlikely to start a sentence.
+const usualEnding =
+  /\.(?:com|net|org|edu|gov|mil|info|biz|app|dev|xyz|xxx|site|online|blog|shop|store|tech|link|bio|wiki|club|page|social|website|onion|[a-z]{2}|[^a-z.]+)$/;
+const wordEnding =
+  /\.(?:ah|al|am|as|at|aw|be|by|do|es|hm|id|im|in|is|it|la|ma|me|mm|mr|ms|my|ni|no|pa|pm|ps|se|si|so|st|su|to|ug|us|va|ve|ye)$/;
+
+// What linkifyjs leaves alone: other schemes, hosts with no known ending, and IP addresses.
+const otherLinks =
+  /\b[a-z]{2,12}:\/\/[^ ]*[^ .,;:!?'")\]>]|(?:\bwww\.|(?<![^ ])\/\/)[a-z\d][^ ]*[a-z\d/]|(?<![\d.])(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)\.){3}\d{1,3}(?!\.?\d)(?:[:/][^ ]*[a-z\d/])?/g;
+
+// Addresses spelled out to get past a filter: "sam at gmail dot com", "example (.) com".
+const dot = String.raw`(?: dot | ?[[(] ?(?:dot|\.) ?[\])] ?| \. ?)`;
+const name = String.raw`(?<![\w.+-])[\w.+-]{1,64}`;
+const ending = String.raw`(?:com|net|org|edu|io|gg)\b`;
+const provider = "(?:gmail|hotmail|yahoo|outlook|icloud|protonmail)";
+const spelledLink = new RegExp(String.raw`${name}(?<!\b(?:the|a))${dot}${ending}`, "g");
+const spelledEmail = new RegExp(
+  String.raw`\bmailto:[^ ]*\w|${name}(?:` +
+    [
+      String.raw`(?: ?[[(]at[\])] ?| @ |@ ?)[\w.-]{1,64}(?:${dot}|\.)${ending}`,
+      String.raw` at [\w.-]{1,64}${dot}${ending}`,
+      String.raw` (?:at |@)${provider}\.com\b`,
+      String.raw`@${provider}\b`,
+    ].join("|") +
+    ")",
+  "g",
+);
+
+function isMissingSpace(link: string): boolean {
+  if (/^www\.|:\/\/|^mailto:|\.(?:com?|org|net|edu|gov|ac)\.|\/./.test(link)) return false;
+  const host = link.replace(/[/?#:].*/, "");
+  return !usualEnding.test(host) || wordEnding.test(host) || /^[bm]\.(?:sc|ba|tech)$/.test(host);
+}
+
+export function findLinks(folded: string): Secret[] {
+  if (!/[.:@/][^ ]|@| \. |dot\b/.test(folded)) return [];
+  // Chinese, Japanese and Korean run straight into a link. A space in place of the letter keeps the offsets.
+  const spaced = folded.replace(
+    /[\u1100-\u11ff\u3000-\u9fff](?=[a-z])|(?<=[a-z])[\u1100-\u11ff\u3000-\u9fff]/g,
+    " ",
+  );
+  return [
+    ...find(spaced)
+      .filter(({ type, value }) => type === "email" || !isMissingSpace(value))
+      .map(({ type, start, end }): Secret => ({ kind: type === "email" ? "email" : "link", start, end })),
+    ...[...folded.matchAll(spelledEmail)].map((match) => secretAt(match, "email")),
+    ...[...spaced.matchAll(otherLinks), ...folded.matchAll(spelledLink)].map((match) =>
+      secretAt(match, "link"),
+    ),
+  ];
+}
