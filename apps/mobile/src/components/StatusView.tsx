@@ -16,14 +16,14 @@ const looks: Record<"empty" | "error" | "offline", Look> = {
   error: {
     icon: WarningCircleIcon,
     tone: "alarm",
-    title: "That didn't load",
+    title: "That didn’t load",
     message: "Give it a moment, then try again.",
   },
   offline: {
     icon: WifiSlashIcon,
     tone: "lamp",
-    title: "You're offline",
-    message: "This will load once you're connected again.",
+    title: "You’re offline",
+    message: "This will load once you’re connected again.",
   },
 };
 

@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { SessionKeeper } from "@/features/session/SessionKeeper";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { queryClient } from "./queryClient";
 import { type Services, ServicesContext } from "./services";
@@ -19,6 +20,7 @@ export function RootProviders({
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
+        <SessionKeeper />
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>

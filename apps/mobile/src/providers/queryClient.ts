@@ -1,5 +1,19 @@
 import { MINUTE_MS } from "@porchlight/domain/limits";
-import { QueryClient } from "@tanstack/react-query";
+import NetInfo from "@react-native-community/netinfo";
+import { focusManager, onlineManager, QueryClient } from "@tanstack/react-query";
+import { AppState } from "react-native";
+
+// By default NetInfo keeps pinging a third party's address.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
+onlineManager.setEventListener((setOnline) =>
+  NetInfo.addEventListener((state) => setOnline(state.isConnected !== false)),
+);
+
+focusManager.setEventListener((setFocused) => {
+  const listener = AppState.addEventListener("change", (state) => setFocused(state === "active"));
+  return () => listener.remove();
+});
 
 export const queryClient = new QueryClient({
   defaultOptions: {

@@ -16,7 +16,7 @@ export function CrisisSheet({ open, onClose }: { open: boolean; onClose: () => v
         <Text variant="label">If you or someone else is in danger</Text>
         <EmergencyCallButton variant="solid" />
       </Card>
-      <Text color="muted">If you need to talk, trained people answer day and night. It's free.</Text>
+      <Text color="muted">If you need to talk, trained people answer day and night. It’s free.</Text>
       {lines.map((line) => (
         <Column key={line.name} gap="sm">
           <Text variant="label">{line.name}</Text>

@@ -1,8 +1,10 @@
 import { countryOfRegion, type CrisisContacts, crisisContacts } from "@porchlight/domain/crisisContacts";
 import { useLocales } from "expo-localization";
+import { useCampus } from "@/features/session/session";
 
 /** The campus's contacts; before sign-in, those of the device's region. */
 export function useCrisisContacts(): CrisisContacts {
   const [locale] = useLocales();
-  return crisisContacts[countryOfRegion(locale.regionCode)];
+  const campus = useCampus();
+  return crisisContacts[campus?.country ?? countryOfRegion(locale.regionCode)];
 }

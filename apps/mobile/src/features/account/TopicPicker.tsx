@@ -1,0 +1,56 @@
+import type { ReactNode } from "react";
+import { StyleSheet } from "react-native";
+import { Chip } from "@/components/Chip";
+import { Row } from "@/components/Layout";
+import { SkeletonRows } from "@/components/Skeleton";
+import { StatusView } from "@/components/StatusView";
+import { topicGlyph } from "@/components/TopicIcon";
+import { useTopics } from "@/features/session/useTopics";
+import { toggled } from "./toggled";
+
+type Props = {
+  value: readonly string[];
+  onChange: (topicIds: string[]) => void;
+  /** Lets only one be chosen. */
+  single?: boolean;
+};
+
+/** The grid of topics, with its own loading, offline, error and empty states. */
+export function TopicPicker({ value, onChange, single }: Props): ReactNode {
+  const { data: topics, isError, isPaused, refetch } = useTopics();
+  const retry = { label: "Try again", onPress: () => void refetch() };
+
+  if (!topics && isPaused) return <StatusView kind="offline" />;
+  if (!topics && isError) return <StatusView kind="error" title="The topics didn’t load" action={retry} />;
+  if (!topics) return <SkeletonRows label="Loading topics" />;
+  if (topics.length === 0) {
+    return (
+      <StatusView
+        title="No topics yet"
+        message="Your campus is still being set up. Check back soon."
+        action={retry}
+      />
+    );
+  }
+
+  // A topic that an editor has removed cannot be seen, so it must not count as chosen.
+  const chosen = value.filter((id) => topics.some((topic) => topic.id === id));
+  return (
+    <Row wrap align="stretch" role={single ? "radiogroup" : "group"} aria-label="Topics">
+      {topics.map(({ id, label }) => (
+        <Chip
+          key={id}
+          tile
+          role={single ? "radio" : "checkbox"}
+          label={label}
+          icon={topicGlyph(id)}
+          selected={chosen.includes(id)}
+          onPress={() => onChange(single ? [id] : toggled(chosen, id))}
+          style={styles.tile}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: "48%" } });
