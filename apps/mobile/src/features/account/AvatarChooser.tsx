@@ -8,7 +8,7 @@ import { radius, sizes, space } from "@/theme/tokens";
 
 type Props = { value: AvatarId | null; onChange: (avatarId: AvatarId) => void };
 
-export function AvatarGrid({ value, onChange }: Props): ReactNode {
+export function AvatarChooser({ value, onChange }: Props): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const size = Math.min(Math.round(width / 6), sizes.column / 8);

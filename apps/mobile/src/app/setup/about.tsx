@@ -1,0 +1,1 @@
+export { AboutStep as default } from "@/features/account/setup/AboutStep";

@@ -1,0 +1,1 @@
+export { LookStep as default } from "@/features/account/setup/LookStep";

@@ -1,0 +1,1 @@
+export { RulesStep as default } from "@/features/account/setup/RulesStep";
