@@ -6,6 +6,7 @@ export type Mailbox = { address: string; domain: string };
 export function parseMailbox(typed: string): Mailbox | null {
   const address = typed
     .replace(/[\u200b-\u200f\u202a-\u202e\u2060]/g, "")
+    .replace(/[‘’]/g, "'")
     .trim()
     .toLowerCase()
     .replace(/\+[^@]*(?=@)/, "");
