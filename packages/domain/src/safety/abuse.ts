@@ -43,13 +43,19 @@ export function abuseHits(folded: string, words: readonly Word[], phrases: reado
   const spoken = words.filter(({ text, sign }) => !sign && !fillers.has(text));
   const isWholeMessage = ({ first, last }: Phrase): boolean =>
     first.start <= (spoken[0]?.start ?? Infinity) && last.end >= (spoken.at(-1)?.end ?? 0);
-  const isAsked = ({ last }: Phrase): boolean => /^ ?\?/.test(folded.slice(last.end, last.end + 2));
+  const questions = new Set(
+    words.filter(({ end }) => /^ ?\?/.test(folded.slice(end, end + 2))).map(({ clause }) => clause),
+  );
+  const isAsked = ({ last }: Phrase): boolean => questions.has(last.clause);
+  // A helper hands a statement back as a question: "you're a burden? Who says so?"
+  const statements = named(phrases, "youAre", "nobody");
+  const isEchoed = (phrase: Phrase): boolean => isAsked(phrase) && covers(statements, phrase.first);
   const care = named(phrases, "cares");
   const mentions = named(phrases, "mentions");
   const innocent = named(phrases, "innocent");
 
   const attacks = [
-    ...named(phrases, "attack"),
+    ...named(phrases, "attack").filter((phrase) => !isEchoed(phrase)),
     ...named(phrases, "attackAlone").filter((phrase) => isWholeMessage(phrase) && !isAsked(phrase)),
     ...named(phrases, "urging").filter((phrase) => !before(care, phrase, "sentence") && !isAsked(phrase)),
     ...named(phrases, "slur").filter((phrase) => !beside(mentions, phrase)),

@@ -21,9 +21,9 @@ const abuse = compile([attacks, hate, abuseContext, spanishAbuse], ["space"]);
 const vocabulary = createVocabulary([...crisis.words, ...abuse.words, ...fillers], "typos");
 
 export function findBuiltIn(folded: string, words: readonly Word[]): Hit[] {
-  const readings = readWords(folded, words, vocabulary);
+  const cells = readWords(folded, words, vocabulary);
   return outermost([
-    ...crisisHits(folded, search(crisis.root, words, readings)),
-    ...abuseHits(folded, words, search(abuse.root, words, readings)),
+    ...crisisHits(folded, search(crisis.root, cells)),
+    ...abuseHits(folded, words, search(abuse.root, cells)),
   ]);
 }

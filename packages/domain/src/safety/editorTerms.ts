@@ -46,7 +46,7 @@ export function createTermFinder(keywords: readonly Keyword[]): (folded: string,
   const vocabulary = createVocabulary(listed, "inflections");
 
   return (folded, words) =>
-    search(root, words, readWords(folded, words, vocabulary)).flatMap(({ name, first, last }) => {
+    search(root, readWords(folded, words, vocabulary)).flatMap(({ name, first, last }) => {
       const keyword = byName.get(name);
       return keyword ? { term: keyword.term, level: keyword.level, start: first.start, end: last.end } : [];
     });

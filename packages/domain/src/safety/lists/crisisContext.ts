@@ -1,10 +1,15 @@
 import type { PhraseList } from "../match/graph";
 
-/** Each of these acts on the crisis phrases whose last word it takes in. */
+/** What changes the weight of a crisis phrase. */
 export const crisisContext: PhraseList = {
+  writer: "i am|have|will|would?, me, my, myself, now",
+  other: "you|he|she|they|we are|is|have|will|would?, your, people, someone, person",
+  grief: `passed_away, funeral, grief, grieve~, cancer, hospice, surgery, his|her|their death, death of, sorry for your loss
+    he|she|mom|mother|dad|father|grandma|grandpa|grandmother|grandfather|brother|sister|aunt|uncle|friend|dog|cat died|death|is_dying|was_dying|is_in_the_hospital`,
   act: "<killMyself>, <suicidal>, <suicide>, die, be_dead, overdose~, end|ending it, hurt|cut|harm <myself>",
+  // This and the next act on the phrases whose last word they take in.
   distant: `
-    am|do|did|would|will|could|have|was not <intend>? <act>, never|no_longer <intend>|tried_to|wanted_to? <act>
+    am|do|did|would|could|have|was not <intend>? <act>, ^ i_promise? i will not <act>, never|no_longer <intend>|tried_to|wanted_to? <act>
     no|not_have_a|not_have_any plan|plans|intention|desire to|of <act>
     used_to <intend>? <act>, wanted|was_going|was_about to <act>, thought about|of <act>
     <act> <any>? <any>? <any>? years|year|months ago, <act> last year|semester|summer|spring|fall|winter
@@ -15,11 +20,15 @@ export const crisisContext: PhraseList = {
     shoot~|shot <myself>|<yourself> in the foot, shoot~|shot <myself> a|an, top~ <myself> up
     cut~ <myself>|<yourself> some|off|short|shaving|a_slice|a_piece|a_break|cooking|chopping|slack
     cut|burned|burnt|hurt|injured|hit|scratched <myself> while? shaving|cooking|baking|playing|lifting|running|skiing|skating|by_accident|at_the_gym|at_practice
-    cut|burned|burnt|scratched <myself> on a|the|some, accidentally cut|burned|burnt|hurt|hit|stabbed <myself>
+    cut|burned|burnt|scratched|hit <myself> on_a|on_the|on_some|with_the_door, accidentally cut|burned|burnt|hurt|hit|stabbed <myself>
     burn~|burnt <myself> out, drown~ <myself> in work|homework|coffee|music|schoolwork|books|studying
     <number>|few|many|several|two|three|five|ten kms, the_end my life, the_end it_all, <suicide> squad|sprints|drills|doors|boys|squeeze
     career|social|political|academic|gpa <suicide>, virgin|run|ran|running suicides, hopeless romantic|at|with
     overdose~|od|oded|oding on caffeine|coffee|sugar|candy|chocolate|netflix|cuteness|tiktok, caffeine|sugar|cuteness overdose
+    anxiety|stress and|or? depression, depression and|or? anxiety, symptom~|signs|sign|diagnose~|treat~|type|form of? depression
+    when|whenever|if i am having a panic_attack, when|whenever i am completely|totally|all? alone, not given_up|lost hope
+    if|whether i should end it|things, should i end it|things, check~ out early from|of, bored|scared|worried|sick|love_<any> to death, i am dead <end>, social death, death penalty|metal
+    dead|dying tired|battery|phone|to_know|to_see
     great|economic|tropical depression, ideation session|phase|stage|process, carbon_monoxide detector|alarm
     took|taken|swallowed 1|2|3|4 <pills>, took|taken all my <pills> today|this_morning|as_prescribed|on_time
     in danger of, hit|hits|hitting me up|back|with_a_text, beats|beating me at|in|to, glue|nerf|water|nail|massage gun

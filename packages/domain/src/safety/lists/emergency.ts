@@ -39,11 +39,11 @@ export const emergency: PhraseList = {
   emergency: `
     <killMyself>
     <iIntend> die <soon>, i am? want|wanting|need|ready|plan|planning|intend to like? die|be_dead
-    ^ want|ready to die, i have? decided to die, i will be dead|gone by morning|then|the_time|sunrise
+    ^ want|ready to die, i have? decided to die, i will be gone by morning|sunrise
     i will be dead by|<soon>, i will|am not going_to? be alive <soon>|by|much_longer|in
-    i will|am not going_to? be here|around much_longer|for_long|for_much_longer|anymore
+    i will|am not going_to? be here|around much_longer|for_much_longer
     <iIntend> overdose|overdosing|od|oding|unalive|unaliving|self_delete|bleed_out|catch_the_bus_for_good|ctb|<suicide>
-    <iIntend> end|ending it|everything <end>|<soon>, <iIntend> end|ending things for_good|permanently
+    <iIntend> end|ending it|everything <soon>|<end>, <iIntend> end|ending things for_good|permanently|tonight_<end>
     i am ending it|everything <end>|<soon>, <iIntend> jump <end>|<soon>
     i am going|about|planning to hurt|cut|harm|burn <myself>, i will hurt|cut|harm|burn <myself>
     i am cutting|hurting <myself> right_now|now, i am|feel|am_feeling actively|extremely|super|pretty? <suicidal>
@@ -69,9 +69,9 @@ export const emergency: PhraseList = {
     <firearm>|<blade> to|against|in my head|mouth|temple|throat|wrist|wrists|neck|chest
     tie~|made|making|have|got a|the|my noose, rope|belt|cord|noose around my neck, bought a|the rope
     i am standing|sitting? on|at the? edge_of|top_of <height>, i am standing|sitting? on a|the ledge|tracks|train_tracks
-    i am standing on a|the bridge|roof|rooftop|overpass, i am sitting? on|at a|the bridge|roof|rooftop <end>|right_now|now|and
+    i am standing on a|the bridge|roof|rooftop|overpass, i am sitting? on a|the bridge|roof|rooftop <end>|right_now|now|and
     about|ready to jump <end>|off, cut <myself>? too|pretty deep, i am bleeding out|a_lot|badly|everywhere|heavily
-    will|can not stop the? bleeding, bleeding will not stop, can not keep <myself> safe, i am in immediate? danger
+    will|can not stop the? bleeding, bleeding will not stop, can not keep <myself> safe, ^ help|please|and? i_think? i am in immediate? danger
     i am not safe <end>|right_now|tonight|here|alone, not feel safe right_now|tonight|with_myself
     not trust <myself> tonight|to_be_alone|to_stay_safe|to_stay_alive
     he|she|someone|ex|boyfriend|partner|husband is trying|threatening to kill|hurt|rape|stab|shoot|strangle me

@@ -16,11 +16,11 @@ export const hate: PhraseList = {
     nonbinary, lgbt, lgbtq, disabled, autistic, deaf, blind, handicapped, mentally_ill, immigrant, foreign, female`,
   people: `
     <identity>|fat people|person|persons|folks|men|man|women|woman|guys|girls|kids|students
-    women, woman, females, blacks, whites, asians, africans, arabs, mexicans, indians, hispanics, latinos, jews, jew,
+    women, woman like_you, females, blacks, whites, asians, africans, arabs, mexicans, indians, hispanics, latinos, jews, jew,
     muslims, muslim, hindus, sikhs, christians, catholics, gays, lesbians, bisexuals, homosexuals, queers,
     transgenders, immigrants, immigrant, migrants, refugees, foreigners, illegals, dykes, homos, cripples, jihadis, <slur>`,
-  group:
-    "all|any|every? of? the|these|those|that|this|you|a|an? other|kinds_of|kind_of? <people> like_you? all?",
+  group: `all|all_the|all_of_the|any|every? these|those|that|this|you|a|an? other|kinds_of|kind_of? <people> like_you? all?
+    the jews|gays|blacks|muslims|mexicans|illegals`,
   vermin: `<name>, trash, garbage, animals, pigs, rats, apes, monkeys, dogs, savages, insects, leeches, plague, disease,
     cancer, virus, infestation, abomination, abominations, terrorists, criminals, rapists, groomers, pedophiles,
     pedos, perverts, thieves, liars, burden, menace, stain, curse`,
@@ -33,6 +33,7 @@ export const hate: PhraseList = {
     <group> should|must|ought_to|need_to|needs_to|deserve_to|deserves_to|would all? be|get <killed>
     <group> have|has|deserve no right|rights to_live|to_exist|to_be_alive|<end>, <group> do not deserve to_live|rights|to_exist
     <group> disgust|disgusts|repulse|sicken|revolt me, <group> make|makes me sick|furious|want_to_puke|want_to_vomit
+    <people> like_you are? piss|pissing me off, <people> in this country are pissing me off
     <group> belong|belongs in a|the zoo|kitchen|cage|oven, <group> will die <any>? <any>? <any>? at my hands
     i|we hate|despise|detest|loathe|can_not_stand <group>, hatred|hate|disdain|contempt|disgust i_have|i_feel? for <group>
     <iWill>|let_us|best_to|time_to|how_about_we|someone_would|someone_will <violence>|put_an_end_to|get_rid_of|deport <group>

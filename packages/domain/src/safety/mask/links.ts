@@ -4,9 +4,9 @@ import { secretAt, type Secret } from "./secret";
 // Hundreds of ordinary words are also top-level domains, so "tired.so" and "home.today" read as links.
 // With nothing else to mark it as one, a name counts only if its ending is unlikely to start a sentence.
 const usualEnding =
-  /\.(?:com|net|org|edu|gov|mil|info|biz|app|dev|xyz|xxx|site|online|blog|shop|store|tech|link|bio|wiki|club|page|social|website|onion|[a-z]{2}|[^a-z.]+)$/;
+  /\.(?:com|net|org|edu|gov|mil|int|info|mobi|aero|coop|biz|app|dev|xyz|xxx|site|blog|shop|wiki|onion|[a-z]{2}|[^a-z.]+)$/;
 const wordEnding =
-  /\.(?:ah|al|am|as|at|aw|be|by|do|es|hm|id|im|in|is|it|la|ma|me|mm|mr|ms|my|ni|no|pa|pm|ps|se|si|so|st|su|to|ug|us|va|ve|ye)$/;
+  /\.(?:ah|al|am|as|at|aw|be|by|do|es|hm|id|im|in|is|it|la|ma|me|mm|mr|ms|my|ni|no|pa|pm|ps|py|se|si|so|st|su|to|ug|us|va|ve|ye)$/;
 
 // What linkifyjs leaves alone: other schemes, hosts with no known ending, and IP addresses.
 const otherLinks =
@@ -30,7 +30,10 @@ const spelledEmail = new RegExp(
   "g",
 );
 
-function isMissingSpace(link: string): boolean {
+const announcesLink = /\b(?:(?:(?:web)?site|blog|link|url|portfolio)(?: is| at| is at|:)|check out|me at) $/;
+
+function isMissingSpace(link: string, before: string): boolean {
+  if (announcesLink.test(before.slice(-20))) return false;
   if (/^www\.|:\/\/|^mailto:|\.(?:com?|org|net|edu|gov|ac)\.|\/./.test(link)) return false;
   const host = link.replace(/[/?#:].*/, "");
   return !usualEnding.test(host) || wordEnding.test(host) || /^[bm]\.(?:sc|ba|tech)$/.test(host);
@@ -45,7 +48,7 @@ export function findLinks(folded: string): Secret[] {
   );
   return [
     ...find(spaced)
-      .filter(({ type, value }) => type === "email" || !isMissingSpace(value))
+      .filter(({ type, value, start }) => type === "email" || !isMissingSpace(value, folded.slice(0, start)))
       .map(({ type, start, end }): Secret => ({ kind: type === "email" ? "email" : "link", start, end })),
     ...[...folded.matchAll(spelledEmail)].map((match) => secretAt(match, "email")),
     ...[...spaced.matchAll(otherLinks), ...folded.matchAll(spelledLink)].map((match) =>

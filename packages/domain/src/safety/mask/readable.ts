@@ -30,5 +30,6 @@ export function readableContacts(campusContacts: readonly string[]): Readable {
   const contacts = [...builtIn, ...campusContacts.map((contact) => fold(contact).text)];
   // A number may be stored with an extension or a remark after it.
   const numbers = contacts.flatMap((contact) => /^(?:tel:)?[\d ()+./-]{3,}/.exec(contact)?.[0] ?? []);
-  return { numbers: new Set(numbers.map(numberKey)), addresses: new Set(contacts.map(addressKey)) };
+  const addresses = contacts.filter((contact) => /[a-z]/.test(contact));
+  return { numbers: new Set(numbers.map(numberKey)), addresses: new Set(addresses.map(addressKey)) };
 }

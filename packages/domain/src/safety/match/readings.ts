@@ -1,16 +1,18 @@
 import { fillers, shorthand } from "../lists/shorthand";
-import type { Word } from "../text/words";
+import type { Gap, Word } from "../text/words";
 import { LONGEST_WORD, respell, unjoin } from "./spelling";
 import type { Vocabulary } from "./vocabulary";
 
 /** One way to read the text from a given word on. */
 export type Reading = {
   symbols: readonly string[];
-  /** How many typed words it takes up. */
   length: number;
   /** A phrase may pass over a filler, and may begin inside a contraction: at the "not" of "don't". */
   kind?: "filler" | "contraction";
 };
+
+/** A typed word, or one piece of words typed without their spaces, with the readings that start there. */
+export type Cell = { word: Word; gap: Gap; readings: Reading[] };
 
 const MOST_PIECES = 4;
 
@@ -23,8 +25,13 @@ function readingsOfSpelling(spelling: string, length: number): Reading[] {
   return readings;
 }
 
-function readWord({ text, sign }: Word, vocabulary: Vocabulary): Reading[] {
-  if (sign) return [{ symbols: [text], length: 1, kind: "filler" }, ...readingsOfSpelling(text, 1).slice(1)];
+type OwnReadings = { whole: Reading[]; pieces?: string[] };
+
+function readWord({ text, sign }: Word, vocabulary: Vocabulary): OwnReadings {
+  if (sign)
+    return {
+      whole: [{ symbols: [text], length: 1, kind: "filler" }, ...readingsOfSpelling(text, 1).slice(1)],
+    };
   const bare = text.replace(/'/g, "");
   const spellings = new Set(respell(bare, vocabulary));
   // A listed word can be a form of another, but is never taken for a slip: "tried" is not "tired".
@@ -34,11 +41,7 @@ function readWord({ text, sign }: Word, vocabulary: Vocabulary): Reading[] {
   const pieces = spellings.size === 0 ? unjoin(bare, vocabulary) : undefined;
   if (bare !== text) spellings.add(shorthand.has(bare) ? bare : text.replace(/'s$/, ""));
   if (/^\d+$/.test(bare)) spellings.add("<number>");
-
-  const readings = [...spellings].flatMap((spelling) => readingsOfSpelling(spelling, 1));
-  if (pieces)
-    readings.push({ symbols: pieces.flatMap((piece) => shorthand.get(piece)?.[0] ?? piece), length: 1 });
-  return readings;
+  return { whole: ["<any>", ...spellings].flatMap((spelling) => readingsOfSpelling(spelling, 1)), pieces };
 }
 
 /** Words spelled a letter at a time: "d i e", "k.y.s". */
@@ -72,24 +75,39 @@ function gluedSpellings(folded: string, words: readonly Word[], from: number): [
   return glued;
 }
 
-/** For each word, every reading in a vocabulary that starts there. */
-export function readWords(folded: string, words: readonly Word[], vocabulary: Vocabulary): Reading[][] {
-  const seen = new Map<string, Reading[]>();
-  function once(key: string, read: () => Reading[]): Reading[] {
-    const readings = seen.get(key) ?? read();
-    seen.set(key, readings);
-    return readings;
-  }
+function once<Value>(seen: Map<string, Value>, key: string, read: () => Value): Value {
+  const value = seen.get(key) ?? read();
+  seen.set(key, value);
+  return value;
+}
 
-  return words.map((word, at) => {
-    const readings = once(word.text, () => readWord(word, vocabulary)).concat(
-      readLetters(words, at, vocabulary),
-    );
+/** Every way to read the words in a vocabulary. */
+export function readWords(folded: string, words: readonly Word[], vocabulary: Vocabulary): Cell[] {
+  const seenWords = new Map<string, OwnReadings>();
+  const seenGlued = new Map<string, string[]>();
+  const cells: Cell[] = [];
+  const firstCells = words.map((word, at) => {
+    const { whole, pieces = [] } = once(seenWords, word.text, () => readWord(word, vocabulary));
+    const readings = whole.concat(readLetters(words, at, vocabulary));
     for (const [typed, length] of gluedSpellings(folded, words, at)) {
-      const read = (): Reading[] =>
-        respell(typed, vocabulary).flatMap((found) => readingsOfSpelling(found, length));
-      readings.push(...once(`${typed} ${length}`, read));
+      const spellings = once(seenGlued, typed, () =>
+        respell(typed, vocabulary).filter((found) => found.length === typed.length),
+      );
+      for (const spelling of spellings) readings.push(...readingsOfSpelling(spelling, length));
     }
-    return readings;
+    const index = cells.length;
+    const [firstPiece = [], ...otherPieces] = pieces.map((piece) => readingsOfSpelling(piece, 1));
+    cells.push({ word, gap: word.gap, readings: firstPiece });
+    for (const piece of otherPieces) cells.push({ word, gap: "space", readings: piece });
+    return { index, readings };
   });
+
+  // The lengths so far count typed words, and the search counts cells.
+  firstCells.forEach(({ index, readings }, at) => {
+    for (const { symbols, length, kind } of readings) {
+      const end = firstCells[at + length]?.index ?? cells.length;
+      cells[index]?.readings.push({ symbols, length: end - index, kind });
+    }
+  });
+  return cells;
 }

@@ -1,20 +1,20 @@
 import type { Word } from "../text/words";
 import type { State } from "./graph";
-import type { Reading } from "./readings";
+import type { Cell } from "./readings";
 
 /** A phrase of the group `name`, from the word `first` to the word `last`. */
 export type Phrase = { name: string; first: Word; last: Word };
 
 const MOST_FILLERS = 3;
-const anyWord: Reading = { symbols: ["<any>"], length: 1, kind: undefined };
 const none: readonly never[] = [];
 
-/** For each word, whether only fillers stand before it in its clause. */
-function clauseOpenings(words: readonly Word[], readings: readonly Reading[][]): boolean[] {
-  let open = true;
-  return words.map((word, at) => {
-    open = word.gap !== "space" || (open && (readings[at - 1] ?? none).some(({ kind }) => kind === "filler"));
-    return open;
+/** For each cell, whether only fillers stand before it in its clause. */
+function clauseOpenings(cells: readonly Cell[]): boolean[] {
+  let afterFillers = false;
+  return cells.map(({ gap, readings }) => {
+    const opens = gap !== "space" || afterFillers;
+    afterFillers = opens && readings.some(({ kind }) => kind === "filler");
+    return opens;
   });
 }
 
@@ -22,22 +22,23 @@ function clauseOpenings(words: readonly Word[], readings: readonly Reading[][]):
  * Finds every phrase of a graph. It works from the last word back, and each phrase found becomes one more
  * reading of its first word, so a group is matched once however many phrases are built on it.
  */
-export function search(root: State, words: readonly Word[], readings: readonly Reading[][]): Phrase[] {
+export function search(root: State, cells: readonly Cell[]): Phrase[] {
   const phrases: Phrase[] = [];
-  const chart = readings.map((own) => [anyWord, ...own]);
-  const opensClause = clauseOpenings(words, readings);
+  const chart = cells.map(({ readings }) => readings.slice());
+  const opensClause = clauseOpenings(cells);
   const clauseRoot = root.next.get("^")?.[0];
-  let start = words.length;
+  let start = cells.length;
 
   function record(name: string, end: number): void {
     const found = chart[start];
-    const first = words[start];
-    const last = words[end - 1];
+    const first = cells[start]?.word;
+    const last = cells[end - 1]?.word;
     const length = end - start;
     if (!found || !first || !last) return;
     if (found.some((reading) => reading.length === length && reading.symbols[0] === name)) return;
     found.push({ symbols: [name], length, kind: undefined });
-    phrases.push({ name, first, last });
+    const isWholeWords = cells[start - 1]?.word !== first && cells[end]?.word !== last;
+    if (isWholeWords) phrases.push({ name, first, last });
   }
 
   function follow(state: State, symbols: readonly string[], from: number, end: number): void {
@@ -55,7 +56,7 @@ export function search(root: State, words: readonly Word[], readings: readonly R
   }
 
   function goOn(state: State, at: number, skips: number): void {
-    const gap = words[at]?.gap;
+    const gap = cells[at]?.gap;
     if (gap !== "space") for (const target of state.next.get("<end>") ?? none) arrive(target, at);
     if (!gap || !state.crosses.includes(gap)) return;
     for (const { symbols, length, kind } of chart[at] ?? none) {
