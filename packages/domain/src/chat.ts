@@ -118,16 +118,32 @@ export function chatViewFor(chat: Chat, side: Side): ChatView {
   return { ...seated(chat, side), note, endsAt, extensions, extend };
 }
 
-export function summaryFor(chat: Chat, side: Side, endedAt: number): SummaryView {
-  const byPeers = endedAt < chat.endsAt ? "left" : "time";
+/** The summary of a chat that its peers or the clock ended, as far as a device can tell by itself. */
+export function summaryAhead(chat: ChatView, leftAt: number): SummaryView {
+  const { id, topicId, side, seat, peer, startedAt, endsAt } = chat;
+  const endedAt = Math.min(leftAt, endsAt);
   return {
-    ...seated(chat, side),
+    id,
+    topicId,
+    side,
+    seat,
+    peer,
+    startedAt,
     endedAt,
-    ending: chat.state === "closed_by_moderator" ? "moderator" : byPeers,
-    seconds: secondsOf(chat.startedAt, endedAt),
-    cardShown: chat.seats[side].cards.length > 0,
+    ending: endedAt < endsAt ? "left" : "time",
+    seconds: secondsOf(startedAt, endedAt),
+    cardShown: false,
     rating: null,
     blocked: false,
     reported: false,
+  };
+}
+
+export function summaryFor(chat: Chat, side: Side, endedAt: number): SummaryView {
+  const summary = summaryAhead(chatViewFor(chat, side), endedAt);
+  return {
+    ...summary,
+    ending: chat.state === "closed_by_moderator" ? "moderator" : summary.ending,
+    cardShown: chat.seats[side].cards.length > 0,
   };
 }

@@ -14,6 +14,7 @@ export const limits = {
 
   messageBurst: 20,
   messageIntervalMs: SECOND_MS,
+  unsentFlagsPerLevel: 3,
   requestsPerHour: 20,
 
   offerMs: 60 * SECOND_MS,
@@ -27,6 +28,7 @@ export const limits = {
   extensionMs: 10 * MINUTE_MS,
   extensions: 2,
   extendAnswerMs: 60 * SECOND_MS,
+  endingSoonMs: 2 * MINUTE_MS,
   peerGoneMs: 2 * MINUTE_MS,
   cardGapMs: 5 * MINUTE_MS,
   outageMarkMs: 30 * SECOND_MS,

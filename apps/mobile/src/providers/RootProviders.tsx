@@ -5,6 +5,7 @@ import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { ChatKeeper } from "@/features/chat/ChatKeeper";
 import { SessionKeeper } from "@/features/session/SessionKeeper";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { queryClient } from "./queryClient";
@@ -21,6 +22,7 @@ export function RootProviders({
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
         <SessionKeeper />
+        <ChatKeeper />
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>

@@ -1,0 +1,20 @@
+import { limits, SECOND_MS } from "@porchlight/domain/limits";
+import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
+import type { ReactNode } from "react";
+import { Badge } from "@/components/Badge";
+import { formatCountdown, useSecondsLeft } from "@/lib/useCountdown";
+
+export function TimeLeft({ endsAt }: { endsAt: number }): ReactNode {
+  const seconds = useSecondsLeft(endsAt);
+  const label = formatCountdown(seconds);
+  return (
+    <Badge
+      accessible
+      role="timer"
+      aria-label={`${label} left`}
+      label={label}
+      icon={TimerIcon}
+      tone={seconds * SECOND_MS <= limits.endingSoonMs ? "lamp" : "live"}
+    />
+  );
+}
