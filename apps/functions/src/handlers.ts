@@ -7,6 +7,8 @@ import type { Handlers } from "./handler";
 import { renewLease, saveDevice, setAvailability } from "./matching/availability";
 import { answerOffer } from "./matching/answerOffer";
 import { cancelRequest, requestChat } from "./matching/requestChat";
+import { acknowledgeNotice } from "./moderation/notices";
+import { reportChat } from "./moderation/reportChat";
 
 const answerOnly = async (): Promise<void> => {};
 
@@ -30,4 +32,7 @@ export const apiHandlers: Handlers<Exclude<CallName, SendCallName>> = {
   rateChat,
   blockPeer,
   dismissSummary,
+
+  reportChat,
+  acknowledgeNotice,
 };

@@ -2,11 +2,13 @@ import type { z } from "zod";
 import { accountCalls } from "./calls/account";
 import { chatCalls, sendCalls } from "./calls/chat";
 import { matchingCalls } from "./calls/matching";
+import { moderationCalls } from "./calls/moderation";
 
 export const calls = {
   ...accountCalls,
   ...matchingCalls,
   ...chatCalls,
+  ...moderationCalls,
   ...sendCalls,
 };
 

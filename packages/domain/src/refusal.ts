@@ -34,6 +34,13 @@ export const refusalText = {
   message_toxic: "This wasn’t sent, because it has words that could hurt the person you’re talking to.",
   message_too_long: `A message can be up to ${limits.messageLength.toLocaleString("en-US")} characters.`,
   message_rate: `That’s over ${limits.messageBurst} messages at once. Wait a second, then try again.`,
+
+  already_reported: "You’ve already reported this chat, and a moderator has that report.",
+  case_changed: "Another moderator acted, or something new came in. Nothing was done, so look it over again.",
+  case_settled: "That no longer applies to this item.",
+  own_case: "You were in this chat, so another moderator has to decide.",
+  account_gone: "This student has deleted their account, so that can’t reach them.",
+  resource_gone: "Another moderator has removed this resource.",
 } as const;
 
 export type RefusalReason = keyof typeof refusalText;

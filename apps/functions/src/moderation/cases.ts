@@ -1,10 +1,7 @@
 import { type Chat, isLive, sides, uidOn } from "@porchlight/domain/chat";
 import { HOUR_MS } from "@porchlight/domain/limits";
-import type { Case } from "@porchlight/domain/moderation";
-import { union } from "es-toolkit";
+import { afterEvidence, blankCase, type CaseSubject, type Evidence } from "@porchlight/domain/review";
 import type { Change } from "../store/change";
-
-export type CaseSubject = Pick<Case, "id" | "campusId" | "topicId" | "people" | "liveUntil">;
 
 export function chatAsSubject(chat: Chat, now: number): CaseSubject {
   chat.hasCase = true;
@@ -35,27 +32,11 @@ async function alertModerators(
   );
 }
 
-/** The open case of a chat or request, made or reopened as needed. Its first emergency alerts the moderators. */
-export async function openCase(
-  change: Change,
-  subject: CaseSubject,
-  about: { userId: string; emergency: boolean },
-): Promise<Case> {
+/** Adds a flag or report to its case, made or reopened as needed. Becoming an emergency alerts the moderators. */
+export async function openCase(change: Change, subject: CaseSubject, evidence: Evidence): Promise<void> {
   const ref = change.store.cases.doc(subject.id);
-  const [earlier] = await change.read(ref);
-  const open = earlier?.state === "open" ? earlier : undefined;
-  if (about.emergency && !open?.emergency) change.afterWrite.push(() => alertModerators(change, subject));
-  return change.put(ref, {
-    levels: [],
-    flagCount: 0,
-    reportCount: 0,
-    ...subject,
-    // Once there is a case, the chat's own steps keep `liveUntil` right.
-    ...earlier,
-    people: subject.people,
-    subjectIds: union(earlier?.subjectIds ?? [], [about.userId]),
-    state: "open",
-    emergency: about.emergency || (open?.emergency ?? false),
-    openedAt: open?.openedAt ?? change.now,
-  });
+  // Once there is a case, the chat's own steps keep `liveUntil` right.
+  const [earlier = blankCase(subject)] = await change.read(ref);
+  const item = change.put(ref, afterEvidence({ ...earlier, people: subject.people }, evidence, change.now));
+  if (item.emergency && !earlier.emergency) change.afterWrite.push(() => alertModerators(change, subject));
 }

@@ -1,11 +1,11 @@
 import type { Side } from "@porchlight/domain/activity";
 import { type Chat, uidOn } from "@porchlight/domain/chat";
 import type { ExcerptLine, Flag } from "@porchlight/domain/moderation";
+import type { CaseSubject } from "@porchlight/domain/review";
 import type { Verdict } from "@porchlight/domain/safety/screen";
 import type { User } from "@porchlight/domain/user";
-import { union } from "es-toolkit";
 import type { Change } from "../store/change";
-import { type CaseSubject, chatAsSubject, openCase } from "./cases";
+import { chatAsSubject, openCase } from "./cases";
 import { excerptOf } from "./excerpt";
 
 const LINES_BEFORE_FLAG = 6;
@@ -26,12 +26,7 @@ async function raise(change: Change, subject: CaseSubject, concern: Concern): Pr
     createdAt: now,
     reviewed: false,
   });
-  const item = await openCase(change, subject, {
-    userId: concern.userId,
-    emergency: concern.level === "emergency",
-  });
-  item.flagCount += 1;
-  item.levels = union(item.levels, [concern.level]);
+  await openCase(change, subject, { userId: concern.userId, level: concern.level });
 }
 
 /** Text that is both toxic and a crisis raises a flag for each. */

@@ -2,7 +2,7 @@ import type { Activity } from "@porchlight/domain/activity";
 import type { Chat } from "@porchlight/domain/chat";
 import type { ChatRequest, RosterEntry, Tally } from "@porchlight/domain/matching";
 import type { ChatLine, Sender } from "@porchlight/domain/message";
-import type { Case, Flag } from "@porchlight/domain/moderation";
+import type { AuditEntry, Case, Flag, Report } from "@porchlight/domain/moderation";
 import type { HistoryEntry, User } from "@porchlight/domain/user";
 import { memoize } from "es-toolkit";
 import type { CollectionReference, FieldValue, Firestore, Timestamp } from "firebase-admin/firestore";
@@ -18,6 +18,9 @@ export type MailboxClaim = {
   userId: string;
   suspended: boolean;
   warnedAt: number[];
+  warningUnread?: boolean;
+  /** Its place in a campus's list of warned and suspended students. */
+  listing?: { campusId: string; decidedAt: number } | null;
   dueAt: number | null;
 };
 
@@ -49,6 +52,8 @@ export type Collections = {
 
   cases: Of<Case>;
   flags: Of<Flag>;
+  reports: Of<Report>;
+  auditLog: Of<AuditEntry>;
 };
 
 export const collectionsOf: (db: Firestore) => Collections = memoize((db: Firestore): Collections => {
@@ -79,5 +84,7 @@ export const collectionsOf: (db: Firestore) => Collections = memoize((db: Firest
 
     cases: at("cases"),
     flags: at("flags"),
+    reports: at("reports"),
+    auditLog: at("auditLog"),
   };
 });
