@@ -1,5 +1,6 @@
 import { readdir } from "node:fs/promises";
 import type { Services } from "@porchlight/functions/services";
+import { saveCampus } from "../../tools/admin/campus";
 import { connectServices } from "../adminServices";
 import { sampleCampuses } from "../samples";
 import { addressesOf } from "../stack/settings";
@@ -25,7 +26,10 @@ const tools: SeedTools = {
   },
 };
 
-for (const { id, ...campus } of sampleCampuses) await services.db.doc(`campuses/${id}`).set(campus);
+for (const campus of sampleCampuses) {
+  const stored = await services.db.doc(`campuses/${campus.id}`).get();
+  if (!stored.exists) await saveCampus(services.db, campus);
+}
 await seedContent(services);
 
 // Each sample loads once, in the order of the file names, so that what a developer does to it lasts.

@@ -1,14 +1,26 @@
 import { isDeepStrictEqual } from "node:util";
 import { type Campus, campusSchema } from "@porchlight/domain/campus";
-import type { Firestore, QueryDocumentSnapshot } from "firebase-admin/firestore";
+import type { DocumentData, Firestore } from "firebase-admin/firestore";
 import { type CampusInput, parseCampusInput } from "./campusInput";
 import { InputError } from "./inputError";
 
-type Saved = { campus: Campus; outcome: "added" | "updated" | "unchanged" };
+type Saved = { campus: Campus; outcome: "added" | "updated" | "unchanged"; droppedDomains: string[] };
 
 /** Forgiving, since the campus may have been typed into the console. */
-function domainsOf(campus: QueryDocumentSnapshot): string[] {
-  return [campus.get("emailDomains") ?? []].flat().map((domain) => String(domain).trim().toLowerCase());
+function domainsOf(campus: DocumentData | undefined): string[] {
+  return [campus?.emailDomains ?? []].flat().map((domain) => String(domain).trim().toLowerCase());
+}
+
+function campusOf(id: string, fields: DocumentData): Campus {
+  const { data, error } = campusSchema.safeParse({ ...fields, id });
+  if (!error) return data;
+  const names = error.issues.map((issue) => String(issue.path[0])).join(", ");
+  throw new InputError(`Campus "${id}" is stored without a usable ${names}. Set that with \`campus save\`.`);
+}
+
+export async function listCampuses(db: Firestore): Promise<Campus[]> {
+  const { docs } = await db.collection("campuses").get();
+  return docs.map((doc) => campusOf(doc.id, doc.data()));
 }
 
 /** Adds a campus, or changes the given fields of one. */
@@ -23,24 +35,22 @@ export async function saveCampus(db: Firestore, input: CampusInput, { dryRun = f
     if (!stored && !(given.name && given.emailDomains && given.country)) {
       throw new InputError(`There is no campus "${id}" yet. To add it, give its name, domains and country.`);
     }
-    const parsed = campusSchema.safeParse({ active: true, ...stored, ...changes, id });
-    if (!parsed.success) {
-      const fields = parsed.error.issues.map((issue) => String(issue.path[0]));
-      throw new InputError(`Campus "${id}" is stored without a usable ${fields.join(", ")}. Give that too.`);
-    }
-    const campus = parsed.data;
+    const campus = campusOf(id, { active: true, ...stored, ...changes });
 
     const clashes = docs
       .filter((other) => other.id !== id)
       .flatMap((other) =>
-        domainsOf(other)
+        domainsOf(other.data())
           .filter((domain) => campus.emailDomains.includes(domain))
           .map((domain) => `${domain} already belongs to campus "${other.id}". Take it from there first.`),
       );
     if (clashes.length > 0) throw new InputError(...clashes);
 
-    if (isDeepStrictEqual(stored, { ...stored, ...campus })) return { campus, outcome: "unchanged" };
-    if (!dryRun) transaction.set(campuses.doc(id), campus, { merge: true });
-    return { campus, outcome: stored ? "updated" : "added" };
+    const { id: _, ...fields } = campus;
+    const droppedDomains = domainsOf(stored).filter((domain) => !domainsOf(campus).includes(domain));
+    if (isDeepStrictEqual(stored, { ...stored, ...fields }))
+      return { campus, outcome: "unchanged", droppedDomains };
+    if (!dryRun) transaction.set(campuses.doc(id), fields, { merge: true });
+    return { campus, outcome: stored ? "updated" : "added", droppedDomains };
   });
 }

@@ -10,8 +10,8 @@ const BATCH_SIZE = 40;
 type Incoming = { path: string; fields: object };
 
 type ImportOptions = {
-  /** The paths, such as articles/the-roommate-talk, at which an editor's change may be undone; true for all. */
-  overwrite?: boolean | string[];
+  /** The paths, such as articles/the-roommate-talk, at which an editor's change may be undone. */
+  overwrite?: string[];
   dryRun?: boolean;
 };
 
@@ -55,13 +55,12 @@ async function danglingReferences(db: Firestore, pack: ContentPack): Promise<str
 export async function importContent(
   db: Firestore,
   pack: ContentPack,
-  { overwrite = false, dryRun = false }: ImportOptions = {},
+  { overwrite = [], dryRun = false }: ImportOptions = {},
 ): Promise<ImportReport> {
   const documents = documentsOf(pack);
   const paths = documents.map(({ path }) => path);
-  const forced = new Set(overwrite === true ? paths : overwrite || []);
   const problems = [
-    ...[...forced]
+    ...overwrite
       .filter((path) => !paths.includes(path))
       .map(
         (path) => `Cannot overwrite "${path}": the folder has no such document. Name it as collection/id.`,
@@ -92,7 +91,7 @@ export async function importContent(
         const lastImported = found.get(copyRef.path);
         const outcome = importOutcome({ incoming: fields, stored: found.get(ref.path), lastImported });
         const editors = outcome === "edited" || outcome === "deleted";
-        const kept = editors && !forced.has(ref.path);
+        const kept = editors && !overwrite.includes(ref.path);
         if (!dryRun && !kept) {
           if (outcome !== "unchanged") transaction.set(ref, fields);
           if (!isDeepStrictEqual(lastImported, fields)) transaction.set(copyRef, fields);
