@@ -7,8 +7,12 @@ import type { Handlers } from "./handler";
 import { renewLease, saveDevice, setAvailability } from "./matching/availability";
 import { answerOffer } from "./matching/answerOffer";
 import { cancelRequest, requestChat } from "./matching/requestChat";
+import { actOnCase } from "./moderation/actOnCase";
+import { campusInsights } from "./moderation/insights";
 import { acknowledgeNotice } from "./moderation/notices";
 import { reportChat } from "./moderation/reportChat";
+import { addResource, editResource, pinResource, removeResource } from "./moderation/resources";
+import { caseStandings, listStudents, reinstateStudent } from "./moderation/students";
 
 const answerOnly = async (): Promise<void> => {};
 
@@ -35,4 +39,13 @@ export const apiHandlers: Handlers<Exclude<CallName, SendCallName>> = {
 
   reportChat,
   acknowledgeNotice,
+  actOnCase,
+  caseStandings,
+  listStudents,
+  reinstateStudent,
+  addResource,
+  editResource,
+  pinResource,
+  removeResource,
+  campusInsights,
 };

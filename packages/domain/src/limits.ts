@@ -37,4 +37,12 @@ export const limits = {
   closedRequestMs: DAY_MS,
   archiveMs: 30 * DAY_MS,
   usernameHoldMs: 30 * DAY_MS,
+
+  moderationPage: 25,
+  queueCount: 99,
+  resourceLineLength: 100,
+  resourceDescriptionLength: 300,
+  resourceUrlLength: 500,
+  insightWeeks: 8,
+  smallestCount: 5,
 } as const;

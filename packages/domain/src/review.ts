@@ -1,10 +1,15 @@
 import type { Case, CaseAction, Flag, Review } from "./moderation";
 import type { ReportReason } from "./report";
+import type { User } from "./user";
 
 export type CaseSubject = Pick<Case, "id" | "campusId" | "topicId" | "people" | "liveUntil">;
 
 /** A flag or a report about one student. */
 export type Evidence = { userId: string } & ({ level: Flag["level"] } | { reason: ReportReason });
+
+export function mayModerate({ role, status }: User): boolean {
+  return role === "moderator" && (status === "active" || status === "warned");
+}
 
 export function blankCase(subject: CaseSubject): Case {
   return {

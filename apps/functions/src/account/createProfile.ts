@@ -7,6 +7,7 @@ import { uniq } from "es-toolkit";
 import { commit } from "../commit";
 import type { Handler } from "../handler";
 import { blankRosterEntry } from "../matching/roster";
+import { statusOf } from "../moderation/standing";
 import { collectionsOf } from "../store/collections";
 
 const SHOWN = 6;
@@ -50,7 +51,7 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
       if (owner && owner.status !== "deleted") throw new Refusal("mailbox_taken");
     }
 
-    const { suspended } = change.put(store.mailboxes.doc(mailboxId), {
+    const record = change.put(store.mailboxes.doc(mailboxId), {
       suspended: false,
       warnedAt: [],
       ...earlier,
@@ -58,7 +59,11 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
       dueAt: null,
     });
     change.put(store.usernames.doc(profile.username), { userId: uid, dueAt: null });
-    change.put(store.activity.doc(uid), { ...blankActivity(), barred: suspended });
+    change.put(store.activity.doc(uid), {
+      ...blankActivity(),
+      barred: record.suspended,
+      notices: record.warningUnread ? ["warning"] : [],
+    });
     change.put(store.roster.doc(uid), blankRosterEntry());
     return change.put(store.users.doc(uid), {
       ...profile,
@@ -68,7 +73,7 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
       campusId,
       mailboxId,
       role: "student",
-      status: suspended ? "suspended" : "active",
+      status: statusOf(record),
       prefSameGender: false,
       prefSameLanguage: false,
       helperAvailable: false,

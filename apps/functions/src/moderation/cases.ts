@@ -1,6 +1,12 @@
 import { type Chat, isLive, sides, uidOn } from "@porchlight/domain/chat";
 import { HOUR_MS } from "@porchlight/domain/limits";
-import { afterEvidence, blankCase, type CaseSubject, type Evidence } from "@porchlight/domain/review";
+import {
+  afterEvidence,
+  blankCase,
+  type CaseSubject,
+  type Evidence,
+  mayModerate,
+} from "@porchlight/domain/review";
 import type { Change } from "../store/change";
 
 export function chatAsSubject(chat: Chat, now: number): CaseSubject {
@@ -22,13 +28,11 @@ async function alertModerators(
   { store, services, now }: Change,
   { id, campusId }: CaseSubject,
 ): Promise<void> {
-  const { docs } = await store.users
-    .where("campusId", "==", campusId)
-    .where("role", "==", "moderator")
-    .select()
-    .get();
+  const { docs } = await store.users.where("campusId", "==", campusId).where("role", "==", "moderator").get();
   await Promise.all(
-    docs.map((doc) => services.push.send(doc.id, { kind: "emergency", id, expiresAt: now + HOUR_MS })),
+    docs
+      .filter((doc) => mayModerate(doc.data()))
+      .map((doc) => services.push.send(doc.id, { kind: "emergency", id, expiresAt: now + HOUR_MS })),
   );
 }
 
