@@ -1,4 +1,7 @@
 import { once } from "node:events";
+import { get } from "node:http";
+import { text } from "node:stream/consumers";
+import { execaNode } from "execa";
 import { urlOf } from "./addresses";
 import { sampleAccounts, sampleCampuses } from "./samples";
 import { expo } from "./stack/expo";
@@ -6,7 +9,6 @@ import { opensPort } from "./stack/prerequisites";
 import { addressesOf, fromRoot } from "./stack/settings";
 import { SetupError } from "./stack/SetupError";
 import { startStack } from "./stack/startStack";
-import { execaNode } from "execa";
 
 const stopping = new AbortController();
 const stopped = once(stopping.signal, "abort");
@@ -25,6 +27,17 @@ Porchlight is running at ${url}
 `;
 }
 
+/** Asks for the page's script as a browser would, so that the address works as soon as it is printed. */
+async function bundleApp(url: string): Promise<void> {
+  console.log("Bundling the app, which takes a minute or two the first time…");
+  const read = async (path: string): Promise<string> => {
+    const [response] = await once(get(new URL(path, url), { signal: stopping.signal }), "response");
+    return text(response);
+  };
+  const script = /<script src="([^"]+)"/.exec(await read("/?platform=web"))?.[1];
+  if (script) await read(script);
+}
+
 async function run(): Promise<void> {
   const addresses = addressesOf("dev");
   console.log("Starting the Firebase emulators…");
@@ -40,9 +53,14 @@ async function run(): Promise<void> {
     const seeding = await execaNode(fromRoot("dev/seed/seed.ts"), untilStopped);
     if (stopping.signal.aborted) return;
     if (seeding.failed) console.error("Some sample data could not be loaded: see above.");
-    if (await opensPort(metro, addresses.ports.app)) console.log(welcome(urlOf(addresses, "app")));
+    if (await opensPort(metro, addresses.ports.app)) {
+      await bundleApp(urlOf(addresses, "app"));
+      console.log(welcome(urlOf(addresses, "app")));
+    }
     await Promise.race([stopped, metro, stack.ended]);
-    if (!stopping.signal.aborted) throw new SetupError("Expo or the emulators stopped: see above.");
+    throw new SetupError("Expo or the emulators stopped: see above.");
+  } catch (error) {
+    if (!stopping.signal.aborted) throw error;
   } finally {
     console.log("Saving your data and stopping…");
     stopping.abort();
