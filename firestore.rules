@@ -96,6 +96,16 @@ service cloud.firestore {
       allow read: if member() && (resource.data.campusId == null || resource.data.campusId == me().campusId);
     }
 
+    match /users/{uid} {
+      function validSaved(ids) {
+        return ids is list && ids.size() <= 200 // limits.savedArticles
+          && (ids == [] || (ids.join('/').matches('[^/]{1,200}(/[^/]{1,200})*') && ids.join('/').split('/') == ids));
+      }
+
+      allow update: if owns(uid) && inGoodStanding(resource.data)
+        && changesOnly(['savedArticles']) && validSaved(request.resource.data.savedArticles);
+    }
+
     // Chats. The chat document names both students, so no device reads it.
 
     match /chats/{chatId} {

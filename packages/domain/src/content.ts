@@ -2,7 +2,7 @@ import { z } from "zod";
 import { countrySchema } from "./crisisContacts";
 import { instantSchema } from "./instant";
 import { limits } from "./limits";
-import { tidyLine, tidyText } from "./text";
+import { bytesOf, tidyLine, tidyText } from "./text";
 
 // Editors type these documents by hand, so case and spacing are forgiven and extra fields are optional.
 const line = z.string().overwrite(tidyLine).min(1);
@@ -11,6 +11,17 @@ const optionalLine = z
   .nullish()
   .transform((text) => tidyLine(text ?? "") || null);
 const word = z.string().overwrite((text) => tidyLine(text).toLowerCase().replace(/[ -]/g, "_"));
+const list = z
+  .union([z.array(z.string()), z.string().transform((text) => text.split(","))])
+  .nullish()
+  .transform((items) => (items ?? []).map(tidyLine).filter(Boolean));
+const yesOrNo = z
+  .union([z.boolean(), z.string().trim().pipe(z.stringbool())])
+  .nullish()
+  .transform(Boolean);
+const optionalCountry = optionalLine
+  .transform((code) => code?.toUpperCase().replace(/^UK$/, "GB").replace(/^USA$/, "US") ?? null)
+  .pipe(countrySchema.nullable());
 
 export const topicSchema = z.object({ id: z.string(), label: line, order: z.number().catch(1000) });
 export type Topic = z.infer<typeof topicSchema>;
@@ -29,13 +40,13 @@ export const articleSchema = z.object({
   title: line,
   category: line,
   summary: optionalLine,
-  topics: z.array(line).default([]),
+  topics: list,
   bodyMarkdown: z
     .string()
     .overwrite(tidyText)
     .min(1)
     .refine(
-      (body) => new TextEncoder().encode(body).length <= limits.articleBodyBytes,
+      (body) => bytesOf(body) <= limits.articleBodyBytes,
       `A body can be up to ${limits.articleBodyBytes / 1000} kB.`,
     ),
   publishedAt: instantSchema,
@@ -49,7 +60,7 @@ export const resourceSchema = z.object({
   /** Null on a resource that all campuses share. */
   campusId: optionalLine,
   /** Keeps a shared resource to the campuses of one country. */
-  country: z.string().trim().toUpperCase().pipe(countrySchema).nullable().default(null),
+  country: optionalCountry,
   name: line,
   kind: word.pipe(resourceKindSchema),
   description: optionalLine,
@@ -58,6 +69,6 @@ export const resourceSchema = z.object({
   text: optionalLine,
   url: optionalLine,
   hours: optionalLine,
-  pinned: z.boolean().default(false),
+  pinned: yesOrNo,
 });
 export type Resource = z.infer<typeof resourceSchema>;

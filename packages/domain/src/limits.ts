@@ -9,6 +9,9 @@ export const limits = {
   noteLength: 140,
   reportDetailsLength: 500,
   articleBodyBytes: 100_000,
+  savedArticles: 200,
+  // Android reads at most 2 MB an item and stores 6 MB in all, so even two copies leave room for the outbox.
+  contentCacheBytes: 1_800_000,
   languages: 10,
   topics: 30,
 

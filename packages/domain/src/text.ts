@@ -14,6 +14,10 @@ export function lengthOf(text: string): number {
   return Array.from(text).length;
 }
 
+export function bytesOf(text: string): number {
+  return new TextEncoder().encode(text).length;
+}
+
 /** Any document id that an editor could type in the console. */
 export const documentIdSchema = z.string().regex(/^(?!\.\.?$|__.*__$)[^/]{1,200}$/);
 

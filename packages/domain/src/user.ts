@@ -75,7 +75,7 @@ export const profileSchema = z.object({
     .max(limits.topics, `Pick up to ${limits.topics} topics.`),
 });
 
-/** The only fields of a user document that its owner may write. */
+/** With `savedArticles`, the only fields of a user document that its owner may write. */
 export const preferencesSchema = profileSchema.extend({
   prefSameGender: z.boolean(),
   prefSameLanguage: z.boolean(),
@@ -99,6 +99,8 @@ export const userSchema = preferencesSchema.extend({
   pushPlatform: z.enum(["ios", "android"]).nullable(),
   helpingSeconds: z.number(),
   chatsHelped: z.number(),
+  /** Article ids in the order that the owner saved them. */
+  savedArticles: z.array(z.string()).optional(),
   createdAt: z.number(),
 });
 export type User = z.infer<typeof userSchema>;

@@ -1,11 +1,12 @@
 import { OverlayProvider } from "@gluestack-ui/overlay";
 import { ToastProvider } from "@gluestack-ui/toast";
-import { QueryClientProvider } from "@tanstack/react-query";
+import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ChatKeeper } from "@/features/chat/ChatKeeper";
+import { contentCache } from "@/features/content/cache/contentCache";
 import { SessionKeeper } from "@/features/session/SessionKeeper";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { queryClient } from "./queryClient";
@@ -20,7 +21,7 @@ export function RootProviders({
 }): ReactNode {
   return (
     <ServicesContext value={services}>
-      <QueryClientProvider client={queryClient}>
+      <PersistQueryClientProvider client={queryClient} persistOptions={contentCache}>
         <SessionKeeper />
         <ChatKeeper />
         <GestureHandlerRootView>
@@ -34,7 +35,7 @@ export function RootProviders({
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>
-      </QueryClientProvider>
+      </PersistQueryClientProvider>
     </ServicesContext>
   );
 }

@@ -1,10 +1,10 @@
-import { topicsQuery } from "@porchlight/client/topics";
+import { topicsQuery } from "@porchlight/client/content";
 import type { Topic } from "@porchlight/domain/content";
 import { useQuery, type UseQueryResult } from "@tanstack/react-query";
-import { useClient } from "@/providers/services";
+import { useServices } from "@/providers/services";
 
 export function useTopics(): UseQueryResult<Topic[]> {
-  return useQuery(topicsQuery(useClient()));
+  return useQuery(topicsQuery(useServices()));
 }
 
 /** Gives a topic's label. While the list loads, or if an editor removed the topic, its id is spelled out. */

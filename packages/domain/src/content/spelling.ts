@@ -1,0 +1,29 @@
+// Letters that NFD leaves whole, and marks that are typed in several ways.
+const plainForms: Record<string, string> = {
+  ß: "ss",
+  æ: "ae",
+  œ: "oe",
+  ø: "o",
+  ł: "l",
+  đ: "d",
+  ı: "i",
+  ς: "σ",
+};
+
+/** Text without case, accents or apostrophes. */
+export function plainText(text: string): string {
+  return text
+    .toLowerCase()
+    .normalize("NFD")
+    .replace(/[\u0300-\u036f]|['‘’ʼßæœøłđıς]/g, (character) => plainForms[character] ?? "");
+}
+
+/** The runs of letters and digits in plain text. */
+export function wordsOf(text: string): string[] {
+  return plainText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+}
+
+/** The same for every way of typing a name: "Hard times", "hard-times " and "HARD_TIMES". */
+export function nameKey(name: string): string {
+  return wordsOf(name).join("") || name.trim();
+}
