@@ -1,4 +1,5 @@
-import type { PushPermission } from "@porchlight/domain/push";
+import type { DevicePush, PushPermission } from "@porchlight/domain/push";
+import { buzz } from "@porchlight/mobile/entry/push/buzz";
 import Constants from "expo-constants";
 import { addressesFrom } from "../addresses";
 
@@ -7,6 +8,14 @@ export { persistence } from "@porchlight/mobile/entry/persistence";
 const metro = new URL(`http://${Constants.expoConfig?.hostUri}`);
 
 export const addresses = addressesFrom(Number(metro.port), metro.hostname);
+
+export const ownAlerts: Pick<DevicePush, "announce" | "onTap"> = {
+  announce() {
+    buzz();
+    return () => {};
+  },
+  onTap: () => () => {},
+};
 
 /** Local pushes never pass through the phone's notifications, so they need no permission. */
 export async function readPermission(): Promise<PushPermission> {

@@ -3,7 +3,7 @@ import { watchSignIn } from "@porchlight/client/signIn";
 import { SECOND_MS } from "@porchlight/domain/limits";
 import type { DevicePush, PushPayload } from "@porchlight/domain/push";
 import type { PushEvent } from "../standIns/remote";
-import { addresses, askPermission, readPermission } from "./device";
+import { addresses, askPermission, ownAlerts, readPermission } from "./device";
 
 type Handler = (payload: PushPayload) => void;
 
@@ -53,6 +53,13 @@ export function createLocalPush(client: Client): DevicePush {
     permission: readPermission,
     register: async () => ({ permission: await askPermission(), device: null }),
     onMatchOffer: listenFor("arrived"),
-    onTap: listenFor("tapped"),
+    onTap(handler) {
+      const stops = [listenFor("tapped")(handler), ownAlerts.onTap(handler)];
+      return () => stops.forEach((stop) => stop());
+    },
+    announce: ownAlerts.announce,
+    // A local push needs no token.
+    onNewToken: () => () => {},
+    unregister: async () => {},
   };
 }

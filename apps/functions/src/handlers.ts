@@ -4,8 +4,9 @@ import { blockPeer, dismissSummary, rateChat } from "./chat/afterwards";
 import { endChat, extendChat, worryAboutPeer } from "./chat/controls";
 import { sendMessage } from "./chat/deliver";
 import type { Handlers } from "./handler";
-import { renewLease, saveDevice, setAvailability } from "./matching/availability";
+import { renewLease, setAvailability } from "./matching/availability";
 import { answerOffer } from "./matching/answerOffer";
+import { leaveDevice, saveDevice, sendTestAlert } from "./matching/devices";
 import { cancelRequest, requestChat } from "./matching/requestChat";
 import { actOnCase } from "./moderation/actOnCase";
 import { campusInsights } from "./moderation/insights";
@@ -29,6 +30,8 @@ export const apiHandlers: Handlers<Exclude<CallName, SendCallName>> = {
   setAvailability,
   renewLease,
   saveDevice,
+  sendTestAlert,
+  leaveDevice,
 
   extendChat,
   endChat,

@@ -1,6 +1,6 @@
 import { afterEnding } from "@porchlight/domain/chat";
 import { saveChat } from "../chat/lifecycle";
-import { closeRequest, dropOffer } from "../matching/requests";
+import { dropOffer, dropRequest } from "../matching/requests";
 import type { Change } from "../store/change";
 import type { Student } from "./student";
 
@@ -8,11 +8,7 @@ import type { Student } from "./student";
 export async function withdraw(change: Change, { user, activity }: Student): Promise<void> {
   const { store } = change;
   user.helperAvailable = false;
-  if (activity.request) {
-    const [request] = await change.read(store.requests.doc(activity.request.id));
-    if (request) await closeRequest(change, request, "cancelled");
-    activity.request = null;
-  }
+  await dropRequest(change, activity);
   await dropOffer(change, activity);
   if (activity.chat) {
     const [chat] = await change.read(store.chats.doc(activity.chat.id));

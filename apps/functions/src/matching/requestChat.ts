@@ -10,7 +10,7 @@ import type { Handler } from "../handler";
 import { flagNote } from "../moderation/flags";
 import { screenText } from "../safety/screenText";
 import type { Change } from "../store/change";
-import { closeRequest, dropOffer, leavePending, settleRequest } from "./requests";
+import { dropOffer, dropRequest, leavePending, settleRequest } from "./requests";
 
 /** An id that repeats for the same parts, that nobody else can claim, and that shows no uid. */
 function idFrom(...parts: (string | number)[]): string {
@@ -46,7 +46,8 @@ export const requestChat: Handler<"requestChat"> = (
 
     let refusal = await reasonToWait(change, seeker);
     if (!topic) refusal ??= "unknown_topic";
-    if (lengthOf(note) > limits.noteLength) refusal ??= "note_too_long";
+    // A retry sends the note as it was masked, which may have made it longer.
+    if (lengthOf(note) > limits.noteLength && note !== activity.request?.note) refusal ??= "note_too_long";
     if (verdict.withheld) refusal ??= "note_toxic";
     // An hour's refused notes share one case, so that they cannot flood the queue.
     await flagNote(change, {
@@ -90,11 +91,6 @@ export const requestChat: Handler<"requestChat"> = (
 
 export const cancelRequest: Handler<"cancelRequest"> = (services, { uid }, { requestId }) =>
   commit(services, async (change) => {
-    const [{ activity }, [request]] = await Promise.all([
-      loadStudent(change, uid),
-      change.read(change.store.requests.doc(requestId)),
-    ]);
-    if (activity.request?.id !== requestId) return;
-    if (request) await closeRequest(change, request, "cancelled");
-    activity.request = null;
+    const { activity } = await loadStudent(change, uid);
+    if (activity.request?.id === requestId) await dropRequest(change, activity);
   });

@@ -93,3 +93,11 @@ export async function dropOffer(change: Change, activity: Activity): Promise<voi
   // If the offer moved on between the two reads, this edit makes the step conflict and run again.
   activity.offer = null;
 }
+
+/** Cancels a student's waiting request, or clears an expired one from view. */
+export async function dropRequest(change: Change, activity: Activity): Promise<void> {
+  if (!activity.request) return;
+  const [request] = await change.read(change.store.requests.doc(activity.request.id));
+  if (request) await closeRequest(change, request, "cancelled");
+  activity.request = null;
+}

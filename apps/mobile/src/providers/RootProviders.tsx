@@ -7,6 +7,7 @@ import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { ChatKeeper } from "@/features/chat/ChatKeeper";
 import { contentCache } from "@/features/content/cache/contentCache";
+import { AlertKeeper } from "@/features/alerts/AlertKeeper";
 import { SessionKeeper } from "@/features/session/SessionKeeper";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { queryClient } from "./queryClient";
@@ -24,6 +25,7 @@ export function RootProviders({
       <PersistQueryClientProvider client={queryClient} persistOptions={contentCache}>
         <SessionKeeper />
         <ChatKeeper />
+        <AlertKeeper />
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>

@@ -28,4 +28,8 @@ export const matchingCalls = {
   renewLease: takes(z.object({})).gives<Reach>(),
   /** A token belongs to one account: saving it takes it from any other. */
   saveDevice: takes(z.object({ device: deviceSchema.nullable() })).gives(),
+  /** Pushes to the caller's own phone, if a push can reach it. */
+  sendTestAlert: takes(z.object({})).gives<{ pushed: boolean }>(),
+  /** Before signing out: switches the light off, cancels a request and forgets this device's token. */
+  leaveDevice: takes(z.object({ token: deviceSchema.shape.token.nullable() })).gives(),
 };
