@@ -1,5 +1,7 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { ActivityGuide } from "@/features/matching/guide/ActivityGuide";
+import { LeaseKeeper } from "@/features/matching/light/LeaseKeeper";
 import { Gate } from "./Gate";
 
 /** Every route that needs a profile. App-wide effects and sheets that need one go beside the stack. */
@@ -7,6 +9,8 @@ export function MemberLayout(): ReactNode {
   return (
     <Gate admits="member">
       <Stack screenOptions={{ headerShown: false }} />
+      <ActivityGuide />
+      <LeaseKeeper />
     </Gate>
   );
 }

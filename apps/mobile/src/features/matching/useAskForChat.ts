@@ -1,0 +1,23 @@
+import { call } from "@porchlight/client/call";
+import type { CallInput, CallResult } from "@porchlight/domain/calls";
+import { useMutation, type UseMutationResult } from "@tanstack/react-query";
+import { randomUUID } from "expo-crypto";
+import { useSession } from "@/features/session/session";
+import { useClient } from "@/providers/services";
+import { hearBack } from "./hearBack";
+
+type Ask = Omit<CallInput<"requestChat">, "attemptId">;
+
+/** Stays pending until the request is in the session. Asking twice is harmless: a student holds one request. */
+export function useAskForChat(): UseMutationResult<CallResult<"requestChat">, Error, Ask> {
+  const client = useClient();
+  return useMutation({
+    async mutationFn(ask) {
+      const before = useSession.getState().activity;
+      const answer = await call(client, "requestChat", { ...ask, attemptId: randomUUID() });
+      const underWay = [null, "already_waiting", "already_chatting"].includes(answer.refusal);
+      if (underWay) await hearBack(client, ({ activity }) => activity !== before);
+      return answer;
+    },
+  });
+}
