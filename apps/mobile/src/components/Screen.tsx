@@ -1,7 +1,7 @@
 import type { Href } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { type ReactNode, use, useState } from "react";
-import { type ScrollViewProps, View } from "react-native";
+import { Platform, type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/goBack";
@@ -85,6 +85,8 @@ export function Screen({
       {header === "bar" && <Divider />}
       {scroll ? (
         <KeyboardAwareScrollView
+          // In a browser, a page with no controls could not otherwise be scrolled from the keyboard.
+          tabIndex={Platform.OS === "web" ? 0 : undefined}
           bottomOffset={footerHeight + space.xxxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
@@ -115,7 +117,7 @@ export function Screen({
 const useStyles = themedStyles(({ colors }) => ({
   page: { flex: 1, backgroundColor: colors.canvas },
   column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
-  fill: { flex: 1 },
+  fill: { flex: 1, outlineColor: colors.action, outlineOffset: -space.xxs },
   stretch: { flexGrow: 1 },
   body: { flexGrow: 1, padding: space.lg },
   underLargeTitle: { paddingTop: space.xs },
