@@ -1,6 +1,7 @@
 import { randomBytes } from "node:crypto";
 import type { Campus } from "@porchlight/domain/campus";
 import { signInStudent, type Student, type StudentProfile } from "../../dev/student";
+import { setRole } from "../../tools/admin/role";
 import { services, standIns } from "./services";
 import { addresses } from "./stack";
 
@@ -51,11 +52,7 @@ export async function newHelper(campus: Campus, profile?: StudentProfile) {
 
 export async function newModerator(campus: Campus, profile?: StudentProfile) {
   const moderator = await newStudent(campus, profile);
-  await services.auth.setCustomUserClaims(moderator.uid, {
-    ...(await services.auth.getUser(moderator.uid)).customClaims,
-    role: "moderator",
-  });
-  await services.db.doc(`users/${moderator.uid}`).update({ role: "moderator" });
+  await setRole(services, moderator.email, "moderator");
   await moderator.client.auth.currentUser?.getIdToken(true);
   await moderator.until(({ user }) => user.role === "moderator");
   return moderator;

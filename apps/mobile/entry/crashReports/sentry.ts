@@ -1,0 +1,16 @@
+import { captureException, init } from "@sentry/react-native";
+import { scrubReport } from "./scrubReport";
+
+/** Starts Sentry, which from then on reports uncaught errors too. Returns how to report a caught one. */
+export function startSentry(dsn: string, version: string): (error: unknown) => void {
+  init({
+    dsn,
+    release: `porchlight@${version}`,
+    sendDefaultPii: false,
+    // Breadcrumbs record console lines, addresses and tapped text. This also holds for native crashes.
+    maxBreadcrumbs: 0,
+    enableAutoSessionTracking: false,
+    beforeSend: (event, { originalException }) => scrubReport(event, originalException),
+  });
+  return (error) => void captureException(error);
+}

@@ -1,0 +1,44 @@
+import "@expo/metro-runtime";
+import { createClient } from "@porchlight/client/client";
+import { registerRootComponent } from "expo";
+import Constants from "expo-constants";
+import { initializeApp } from "firebase/app";
+import { initializeAuth } from "firebase/auth";
+import { getFirestore } from "firebase/firestore";
+import { getFunctions } from "firebase/functions";
+import type { ReactNode } from "react";
+import { App } from "@/App";
+import type { Services } from "@/providers/services";
+import { createCrashReporter } from "./crashReports/crashReporter";
+import { persistence } from "./persistence";
+import { parseSettings } from "./settings";
+
+const settings = parseSettings(Constants.expoConfig?.extra?.settings);
+const version = Constants.expoConfig?.version ?? "";
+const firebase = initializeApp({
+  projectId: settings.FIREBASE_PROJECT_ID,
+  apiKey: settings.FIREBASE_API_KEY,
+});
+
+const services: Services = {
+  client: createClient({
+    auth: initializeAuth(firebase, { persistence }),
+    // Its cache stays in memory, so no chat text is left on the device.
+    db: getFirestore(firebase),
+    functions: getFunctions(firebase, settings.FUNCTIONS_REGION),
+  }),
+  push: {
+    permission: async () => "unsupported",
+    register: async () => ({ permission: "unsupported", device: null }),
+    onMatchOffer: () => () => {},
+    onTap: () => () => {},
+  },
+  crashReporter: createCrashReporter(settings.SENTRY_DSN, version),
+  config: { signInUrl: `${settings.WEB_URL}/sign-in`, version },
+};
+
+function Porchlight(): ReactNode {
+  return <App services={services} />;
+}
+
+registerRootComponent(Porchlight);
