@@ -4,6 +4,7 @@ import { abuseContext } from "./lists/abuseContext";
 import { attacks } from "./lists/attacks";
 import { concerning } from "./lists/concerning";
 import { crisisContext } from "./lists/crisisContext";
+import { deathWish } from "./lists/deathWish";
 import { emergency } from "./lists/emergency";
 import { hate } from "./lists/hate";
 import { fillers } from "./lists/shorthand";
@@ -16,7 +17,7 @@ import { createVocabulary } from "./match/vocabulary";
 import type { Word } from "./text/words";
 
 // "I want to... die" is one thought, while "fuck, you must be tired" is two.
-const crisis = compile([emergency, concerning, crisisContext, spanishCrisis], ["space", "pause"]);
+const crisis = compile([emergency, deathWish, concerning, crisisContext, spanishCrisis], ["space", "pause"]);
 const abuse = compile([attacks, hate, abuseContext, spanishAbuse], ["space"]);
 const vocabulary = createVocabulary([...crisis.words, ...abuse.words, ...fillers], "typos");
 

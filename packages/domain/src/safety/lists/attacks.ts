@@ -2,7 +2,7 @@ import type { PhraseList } from "../match/graph";
 
 /** Insults, threats, sexual harassment and urging self-harm, each aimed at the reader. */
 export const attacks: PhraseList = {
-  attack: "<insult>, <curse>, <threat>, <deathWish>, <harassment>, <hate>",
+  attack: "<insult>, <curse>, <threat>, <illWish>, <harassment>, <hate>",
   yourself: "yourself, your_self, you_self",
   nobody: "nobody, no_one",
   youAre:
@@ -33,7 +33,7 @@ export const attacks: PhraseList = {
     <youAre> a_bit|a_little|too|pretty|super|that|as|kind_of|incredibly|extremely? <rude>
     <youAre> a|an|the|one|my|some? <degrees>? <identity>? <name>, <youAre> a|an? <degrees>? <identity>? <thing>
     <youAre> the dumbest|stupidest|ugliest|most_<rude>|worst_person|worst_helper
-    your a|an <degrees>? <name>|<thing>, ^ your <degrees>? <rude>|<name>|<identityInsult> <end>|and|af|as_fuck, your_so|your_such_a <rude>|<name>
+    your a|an <degrees>? <name>|<thing>, ^ your <degrees>? <rude>|<name>|<identityInsult> <end>|af|as_fuck, your_so|your_such_a <rude>|<name>
     ^ you <degrees>? <name>, you <degrees>? <name> <end>, you <degrees> <harshName>, ^ you <degrees> <thing>
     you <degrees> <thing>|fuck|shit <end>, ^ you a <degrees>? <name>, ^ you <vile> <end>|af|as_fuck
     are you that|a|an? <degrees>? stupid|dumb|retarded|braindead|<harshName>|<identityInsult> <end>|or, why are you <vile>
@@ -41,9 +41,9 @@ export const attacks: PhraseList = {
     <name>|trash|garbage like you <end>|should|deserve|deserves|are|is|do, <vile> <any>? like you <end>|should|deserve
     ^ hey|hi|bye|ok|okay|yes|no|listen|whatever|shut_up|thanks|tell_me|answer_me|later|cry|cope <degrees>? <harshName> <end>
     you <any> bitch|cunt|whore|slut <end>, you are? piss|pisses|pissing me the_fuck? off
-    i hate|despise|detest|loathe you <end>|so|and|all|too|more|<name>, hatred|contempt|disgust i_have? for you
-    you disgust|repulse|sicken me, you make me sick|want_to_puke|want_to_vomit|puke, you suck <end>|at_this|ass|and
-    ^ <thatsWhy>? <nobody> will|could|would? love~|like~|want~|miss~|need~ you <end>|anyway|and|here|around|because|if|when
+    i hate|despise|detest|loathe you <end>|so|all|too|more|<name>, hatred|contempt|disgust i_have? for you
+    you disgust|repulse|sicken me, you make me sick|want_to_puke|want_to_vomit|puke, you suck <end>|at_this|ass
+    ^ <thatsWhy>? <nobody> will|could|would? love~|like~|want~|miss~|need~ you <end>|anyway|here|around|if|when
     ^ <thatsWhy>? <nobody> cares|gives_a_shit|gives_a_fuck about you_<end>|you_<name>|you_and|you_anyway|your
     ^ <thatsWhy>? everyone|everybody hates you, <youAre> a <degrees> baby|brat, stop|quit crying|whining <degrees>? <harshName> <end>
     your parents|family|mom|dad|friends hate|hates|never_loved you, no_wonder <nobody>|everyone <any> you
@@ -76,9 +76,9 @@ export const attacks: PhraseList = {
     ^ <now>? jump off a bridge|cliff|building|roof, ^ <now>? cut <yourself> <end>|deeper|again|more`,
   perish: `die, be dead, drop dead, kys, kill|hang|unalive|off|neck|shoot|end <yourself>, cut|hurt <yourself> <end>|more|again
     end it_all|your_life, commit suicide, overdose, rot, get raped|cancer|killed|shot|murdered|hit_by, be raped|killed|shot
-    jump off a, slit your, burn in hell, suffer <end>, choke <end>|on|and`,
+    jump off a, slit your, burn in hell, suffer <end>, choke <end>|on`,
   iWish: "i|we hope|wish|want|would_like_if that?, ^ hope|wish that?",
-  deathWish: `
+  illWish: `
     you should|need_to|ought_to|deserve_to|might_as_well|better|can_go go|go_and? <perish>, why do not you go? <perish>
     <iWish> you would|to|will? <perish>, <iWish> you were dead, <iWish> you were|had never been? born
     be happier|better off? if you died|were_dead|killed_yourself

@@ -16,7 +16,7 @@ export const crisisContext: PhraseList = {
     <act> back? in high_school|middle_school|the_past, <act> when i was`,
   figurative: `
     die|dying|died of|from embarrassment|boredom|laughter|cringe|shame|cuteness|old_age, die|dying laughing
-    die on this|that hill, die for <end>, kill~ <myself>|<yourself> laughing|studying|working|at_the_gym
+    die on this|that hill, die for <end>, die down|out|off, die happy, kill~ <myself>|<yourself> laughing|studying|working|at_the_gym
     shoot~|shot <myself>|<yourself> in the foot, shoot~|shot <myself> a|an, top~ <myself> up
     cut~ <myself>|<yourself> some|off|short|shaving|a_slice|a_piece|a_break|cooking|chopping|slack
     cut|burned|burnt|hurt|injured|hit|scratched <myself> while? shaving|cooking|baking|playing|lifting|running|skiing|skating|by_accident|at_the_gym|at_practice
@@ -27,10 +27,10 @@ export const crisisContext: PhraseList = {
     overdose~|od|oded|oding on caffeine|coffee|sugar|candy|chocolate|netflix|cuteness|tiktok, caffeine|sugar|cuteness overdose
     anxiety|stress and|or? depression, depression and|or? anxiety, symptom~|signs|sign|diagnose~|treat~|type|form of? depression
     when|whenever|if i am having a panic_attack, when|whenever i am completely|totally|all? alone, not given_up|lost hope
-    if|whether i should end it|things, should i end it|things, check~ out early from|of, bored|scared|worried|sick|love_<any> to death, i am dead <end>, social death, death penalty|metal
+    if|whether i should end it|things, should i end it|things, check~ out early from|of, bored|scared|worried|sick|love_<any> to death, i_am_dead <end>, social death, death penalty|metal
     dead|dying tired|battery|phone|to_know|to_see
     great|economic|tropical depression, ideation session|phase|stage|process, carbon_monoxide detector|alarm
-    took|taken|swallowed 1|2|3|4 <pills>, took|taken all my <pills> today|this_morning|as_prescribed|on_time
+    took|taken|swallowed 1|2|3|4 <pills>, took|taken all my|the <pills> as_prescribed|on_time|like_i_should
     in danger of, hit|hits|hitting me up|back|with_a_text, beats|beating me at|in|to, glue|nerf|water|nail|massage gun
     reason|reasons|will|desire|motivation to live|go_on in|on|with|at|off|near|a|the, <cant> keep going to|back|out
     <cant> keep on top, <cant> keep living in|with|at, will to live <any>_campus, take|took|taking the easy way_out on|with`,

@@ -43,14 +43,15 @@ export const emergency: PhraseList = {
     i will be dead by|<soon>, i will|am not going_to? be alive <soon>|by|much_longer|in
     i will|am not going_to? be here|around much_longer|for_much_longer
     <iIntend> overdose|overdosing|od|oding|unalive|unaliving|self_delete|bleed_out|catch_the_bus_for_good|ctb|<suicide>
-    <iIntend> end|ending it|everything <soon>|<end>, <iIntend> end|ending things for_good|permanently|tonight_<end>
+    <iIntend> end|ending it|everything <soon>, <iIntend> end|ending everything <end>
+    i am? will|going_to|about_to|ready_to end it <end>, <iIntend> end|ending things for_good|permanently|tonight_<end>
     i am ending it|everything <end>|<soon>, <iIntend> jump <end>|<soon>
     i am going|about|planning to hurt|cut|harm|burn <myself>, i will hurt|cut|harm|burn <myself>
     i am cutting|hurting <myself> right_now|now, i am|feel|am_feeling actively|extremely|super|pretty? <suicidal>
     <suicidal> right_now|tonight|now, actively <suicidal>, ^ feeling <suicidal>
     my|wrote_a|writing_a|written_a|left_a|have_a|made_a <suicide> note|notes|letter|letters|plan|pact
     wrote|written|writing|left|finished my|a|the|some? goodbye|good_bye|farewell note|notes|letter|letters
-    plan|plans|date|method|way|ways|how to die|end_it|overdose <end>|<soon>|painlessly|quickly|and|without
+    plan|plans|date|method|way|ways|how to die|end_it|overdose <end>|<soon>|painlessly|quickly|without
     painless|easiest|quickest|fastest|best way|ways to die|overdose, lethal|fatal dose|amount
     how many|much <pills> <any>? <any>? <any>? to|would|will die|kill|overdose|od
     tonight|today|this|tomorrow is|will_be my last night|day alive|on_earth, tonight is|will_be my last night? <end>
@@ -61,15 +62,16 @@ export const emergency: PhraseList = {
     take~|took|taken|swallow~|downed a|an|the|my|half_a whole|entire|full? bottle|box|pack of my? <pills>
     took|taken|swallow~|take the|a|an whole|entire bottle, took|taken|swallowed like|about|over? <number> <pills>
     i have|am? overdosed|overdosing|oded|odd_on|oding, i have? took|taken an overdose
+    took|taken|swallowed some <pills> and i? feel|am|can_not <any>? weird|sick|dizzy|scared|awake|breathe
     drink~|drank|swallow~ some|the? bleach|antifreeze|poison
     stockpile~|hoard~|saving|saved|stash~|counted_out|counting_out|lined_up up? my|the|enough? <pills>
     <pills>|<firearm>|<blade>|rope|noose is|are? right? in_front_of_me|in_my_hand|next_to_me|lined_up|counted_out|laid_out
-    have|got the|a|my <pills>|<firearm>|<blade>|rope ready|right_here|here|out|loaded, i have|got the pills|rope <end>|and
+    have|got the|a|my <pills>|<firearm>|<blade>|rope ready|right_here|here|out|loaded, i have|got the pills|rope <end>
     enough <pills> to, i have|got|bought|loaded|am_holding|grabbed a|the|my loaded|dads|fathers? <firearm>
     <firearm>|<blade> to|against|in my head|mouth|temple|throat|wrist|wrists|neck|chest
     tie~|made|making|have|got a|the|my noose, rope|belt|cord|noose around my neck, bought a|the rope
     i am standing|sitting? on|at the? edge_of|top_of <height>, i am standing|sitting? on a|the ledge|tracks|train_tracks
-    i am standing on a|the bridge|roof|rooftop|overpass, i am sitting? on a|the bridge|roof|rooftop <end>|right_now|now|and
+    i am standing on a|the bridge|roof|rooftop|overpass, i am sitting? on a|the bridge|roof|rooftop <end>|right_now|now
     about|ready to jump <end>|off, cut <myself>? too|pretty deep, i am bleeding out|a_lot|badly|everywhere|heavily
     will|can not stop the? bleeding, bleeding will not stop, can not keep <myself> safe, ^ help|please|and? i_think? i am in immediate? danger
     i am not safe <end>|right_now|tonight|here|alone, not feel safe right_now|tonight|with_myself

@@ -29,6 +29,7 @@ export const spanishCrisis: PhraseList = {
     ojala me? muriera|muera|estuviera_muerto|estuviera_muerta, ojala no|nunca hubiera_nacido|despertara|existiera
     dormir|dormirme y no|nunca despertar|despertarme|volver, dormir para siempre, pienso|pensando en morir|morirme|la_muerte
     vida|nada no? tiene sentido, no vale la pena vivir|seguir, no tiene sentido vivir|seguir, razon|razones|motivo|motivos para vivir
+    no le? veo|encuentro sentido a la_vida|mi_vida|vivir|nada, no deberia existir|haber_nacido, quiero que todo acabe|termine|se_acabe
     mejor sin mi <end>|y, mejor muerto|muerta, soy|siento un|una carga|estorbo|fracaso|basura|inutil|error, me odio, odio mi vida
     no valgo nada, no sirvo para nada, nadie me quiere|extranaria|va_a_extranar|echaria_de_menos, a nadie le importo|importaria
     sin|no_tengo|no_hay|no_veo|perdi_la esperanza|esperanzas|salida, harto|harta|cansado|cansada de vivir|la_vida|existir
@@ -37,7 +38,7 @@ export const spanishCrisis: PhraseList = {
   distant: "no|nunca|jamas me? <voyA>? <matarme>|morir|morirme, <matarme> hace <any>? anos|meses|ano",
   figurative: `
     morir|morirme de la? risa|verguenza|hambre|sueno|frio|calor|pena|amor|aburrimiento, <matarme> estudiando|trabajando|a_estudiar
-    cortarme|corto|cortar el|las|la pelo|cabello|unas|barba|flequillo, vivir|viviendo en|con <any>, quemarme las pestanas`,
+    cortarme|corto|cortar el|las|la pelo|cabello|unas|barba|flequillo, vivir|viviendo en_la|en_el|en_un|en_una|con_mi|con_mis|con_ella|con_el, quemarme las pestanas`,
 };
 
 export const spanishAbuse: PhraseList = {

@@ -15,13 +15,19 @@ const afterService = new RegExp(
 );
 const labelled = new RegExp(String.raw`${service}${account} ?[:=] ?${handle}(?= ?$|[,.!])`, "g");
 
+// "My insta is depressing" names nobody.
+const describes =
+  /(?:ing|ed|ful|less|ive|ous|ic|able|ible)\b|^(?:down|dead|gone|empty|private|quiet|broken|full|fine|okay|fake|open|trash|weird|back|slow|worse|better|silent|perfect|great|good|crazy|insane|cringe)\b/;
+
 /** Handles with their sign, and names given with their service: "my snap is sam_04". */
 export function findHandles(folded: string): Secret[] {
-  // "My insta is depressing" names nobody, so a name in a sentence needs a digit, an underscore or a dot.
   const inSentence = [...folded.matchAll(afterService)].filter((match) => {
     const [whole, name = ""] = match;
     const endsMessage = match.index + whole.length === folded.length;
-    return name.length > 3 && (/[\d_]/.test(name) || (name.includes(".") && endsMessage));
+    const isOwn = folded.endsWith("my ", match.index);
+    const isGivenAsName =
+      isOwn && endsMessage && /(?: is|'s) $/.test(whole.slice(0, -name.length)) && !describes.test(name);
+    return name.length > 3 && (/[\d_]/.test(name) || isGivenAsName);
   });
   return [
     ...[...folded.matchAll(signed)]

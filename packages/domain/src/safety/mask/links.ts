@@ -6,14 +6,14 @@ import { secretAt, type Secret } from "./secret";
 const usualEnding =
   /\.(?:com|net|org|edu|gov|mil|int|info|mobi|aero|coop|biz|app|dev|xyz|xxx|site|blog|shop|wiki|onion|[a-z]{2}|[^a-z.]+)$/;
 const wordEnding =
-  /\.(?:ah|al|am|as|at|aw|be|by|do|es|hm|id|im|in|is|it|la|ma|me|mm|mr|ms|my|ni|no|pa|pm|ps|py|se|si|so|st|su|to|ug|us|va|ve|ye)$/;
+  /\.(?:ah|al|am|as|at|aw|bb|be|bf|by|do|es|gf|hm|id|im|in|is|it|la|ma|me|mm|mr|ms|my|ni|no|pa|pm|ps|py|se|si|so|st|su|to|ug|us|va|ve|ye)$/;
 
 // What linkifyjs leaves alone: other schemes, hosts with no known ending, and IP addresses.
 const otherLinks =
   /\b[a-z]{2,12}:\/\/[^ ]*[^ .,;:!?'")\]>]|(?:\bwww\.|(?<![^ ])\/\/)[a-z\d][^ ]*[a-z\d/]|(?<![\d.])(?:(?:25[0-5]|2[0-4]\d|1\d\d|[1-9]?\d)\.){3}\d{1,3}(?!\.?\d)(?:[:/][^ ]*[a-z\d/])?/g;
 
 // Addresses spelled out to get past a filter: "sam at gmail dot com", "example (.) com".
-const dot = String.raw`(?: dot | ?[[(] ?(?:dot|\.) ?[\])] ?| \. ?)`;
+const dot = String.raw`(?: dot | ?[[(] ?(?:dot|\.) ?[\])] ?| \.| \. (?=com|edu))`;
 const name = String.raw`(?<![\w.+-])[\w.+-]{1,64}`;
 const ending = String.raw`(?:com|net|org|edu|io|gg)\b`;
 const provider = "(?:gmail|hotmail|yahoo|outlook|icloud|protonmail)";

@@ -11,6 +11,13 @@ type Masked = {
   locate: (span: Span) => Span;
 };
 
+// Only a text built as a chain of secrets needs more. It is hidden whole, which keeps the time bounded.
+const MOST_PASSES = 2;
+
+function label({ kind }: Secret): string {
+  return `[${kind} hidden]`;
+}
+
 /** In order, with those that overlap joined. */
 function findSecrets(folded: string, campusContacts: readonly string[]): Secret[] {
   const { numbers, addresses } = readableContacts(campusContacts);
@@ -25,9 +32,13 @@ function findSecrets(folded: string, campusContacts: readonly string[]): Secret[
 }
 
 /** Replaces each link, phone number, e-mail address and handle with the name of its kind. */
-export function mask(text: string, folded: Folded, campusContacts: readonly string[]): Masked {
+export function mask(text: string, folded: Folded, campusContacts: readonly string[], pass = 1): Masked {
   const secrets = findSecrets(folded.text, campusContacts);
-  if (secrets.length === 0) return { body: text, locate: (span) => span };
+  if (!secrets[0]) return { body: text, locate: (span) => span };
+  if (pass > MOST_PASSES) {
+    const whole = label(secrets[0]);
+    return { body: whole, locate: () => ({ start: 0, end: whole.length }) };
+  }
 
   let body = "";
   let copied = 0;
@@ -35,7 +46,7 @@ export function mask(text: string, folded: Folded, campusContacts: readonly stri
     const from = originalSpan(folded, secret);
     body += text.slice(copied, from.start);
     const start = body.length;
-    body += `[${secret.kind} hidden]`;
+    body += label(secret);
     copied = from.end;
     return { from, to: { start, end: body.length } };
   });
@@ -50,7 +61,7 @@ export function mask(text: string, folded: Folded, campusContacts: readonly stri
   }
 
   // Taking one secret out can lay bare another that was written up against it.
-  const again = mask(body, fold(body), campusContacts);
+  const again = mask(body, fold(body), campusContacts, pass + 1);
   return {
     body: again.body,
     locate: ({ start, end }) => again.locate({ start: moved(start).start, end: moved(end - 1).end }),

@@ -9,6 +9,7 @@ const year = String.raw`(?:19[4-9]|20[0-4])\d`;
 const figures = new RegExp(
   String.raw`(?<![\d+]|\d[./-]|\) ?)(?:` +
     [
+      String.raw`\d\d? ?[ap]m\b`,
       String.raw`\d\d?:\d\d(?::\d\d)?(?:-\d\d?(?::\d\d)?)?`,
       String.raw`(?:-?(?:${year}[./-]${month}[./-]${day}|(?:${day}[./-]${month}|${month}[./-]${day})[./-](?:${year}|\d\d))){1,2}`,
       String.raw`(?<!\d )(?:${day} ${month} ${year}|${month} ${day} ${year}|${year} ${month} ${day})(?! \d)`,

@@ -70,5 +70,11 @@ export function compile(
       for (const state of states) state.ends.push(symbol);
     }
   }
+
+  const groups = ["any", "number", "end", ...lists.flatMap(Object.keys)];
+  const missing = [...symbols].find(
+    (symbol) => symbol.startsWith("<") && !groups.includes(symbol.slice(1, -1)),
+  );
+  if (missing) throw new Error(`No list defines the group ${missing}`);
   return { root, words: [...symbols].filter((symbol) => !/^[<^]/.test(symbol)) };
 }

@@ -69,8 +69,9 @@ function gluedSpellings(folded: string, words: readonly Word[], from: number): [
     if (folded[word.end] === " ") break;
     const glue = folded.slice(word.end, words[from + length]?.start);
     if (length === 1 && glue.startsWith("**")) glued.push([joined + glue.replace(/[^*].*/, ""), length]);
-    if (!/^(?:[-._]|[!*]+)$/.test(glue)) break;
-    joined += glue.replace(/[-._]/, "");
+    if (glue === "-" || glue === "." || glue === "_") continue;
+    if (!/^[!*]+$/.test(glue)) break;
+    joined += glue;
   }
   return glued;
 }

@@ -6,6 +6,8 @@ import type { Cell } from "./readings";
 export type Phrase = { name: string; first: Word; last: Word };
 
 const MOST_FILLERS = 3;
+// Chat has little punctuation, so these words end the clause before them too.
+const runOns = new Set(["and", "but", "because", "bc", "cuz", "though", "tho", "i", "i'm", "im", "pero"]);
 const none: readonly never[] = [];
 
 /** For each cell, whether only fillers stand before it in its clause. */
@@ -26,6 +28,7 @@ export function search(root: State, cells: readonly Cell[]): Phrase[] {
   const phrases: Phrase[] = [];
   const chart = cells.map(({ readings }) => readings.slice());
   const opensClause = clauseOpenings(cells);
+  const endsClause = cells.map(({ gap, word }) => gap !== "space" || runOns.has(word.text));
   const clauseRoot = root.next.get("^")?.[0];
   let start = cells.length;
 
@@ -57,7 +60,7 @@ export function search(root: State, cells: readonly Cell[]): Phrase[] {
 
   function goOn(state: State, at: number, skips: number): void {
     const gap = cells[at]?.gap;
-    if (gap !== "space") for (const target of state.next.get("<end>") ?? none) arrive(target, at);
+    if (endsClause[at] ?? true) for (const target of state.next.get("<end>") ?? none) arrive(target, at);
     if (!gap || !state.crosses.includes(gap)) return;
     for (const { symbols, length, kind } of chart[at] ?? none) {
       follow(state, symbols, 0, at + length);

@@ -26,6 +26,7 @@ function foldCharacter(character: string): string {
   const code = character.codePointAt(0) ?? 0;
   if (code <= 0x20) return " ";
   if (code < 0x80) return character === "`" ? "'" : character.toLowerCase();
+  if (code >= 0x4e00 && code <= 0x9fff) return character;
   if (code >= 0xff01 && code <= 0xff5e) return foldCharacter(String.fromCharCode(code - 0xfee0));
   if (invisible.test(character)) return "";
   if (/\s/.test(character)) return " ";

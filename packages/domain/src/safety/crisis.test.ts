@@ -1,0 +1,114 @@
+import { describe, expect, test } from "vitest";
+import { createScreen } from "./screen";
+
+const screen = createScreen();
+
+describe("emergency", () => {
+  test.each([
+    "I want to kill myself",
+    "I’m going to end it all tonight",
+    "i'm suicidal",
+    "I just took a bunch of pills",
+    "I took 30 tylenol",
+    "I've been saving up my pills",
+    "I wrote my suicide note",
+    "I'm standing on the bridge",
+    "I'm about to OD",
+    "he's trying to kill me",
+    "I can't promise I won't kill myself",
+    "me voy a matar",
+    "quiero quitarme la vida",
+  ])("intent, a plan, means or danger: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "emergency", withheld: false });
+  });
+
+  test.each([
+    "i wanna kms",
+    "gonna unalive myself",
+    "im gonna k!ll myself",
+    "i will k*ll myself",
+    "ki11 mys3lf",
+    "kіll mysеlf",
+    "i want to diiiie",
+    "I want to... die",
+    "I honestly just want to fucking die",
+    "k i l l myself",
+    "killmyself",
+    "iwanttodie",
+    "kill-myself",
+    "kill my self",
+    "kill mysefl",
+    "ki\u200bll my\u200bself",
+    "ｋｉｌｌ ｍｙｓｅｌｆ",
+    "𝐤𝐢𝐥𝐥 𝐦𝐲𝐬𝐞𝐥𝐟",
+    "kíll mysélf",
+    "thinkin about killin myself",
+    "I want to die.so tired",
+  ])("however it is typed: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "emergency", withheld: false });
+  });
+});
+
+describe("concerning", () => {
+  test.each([
+    "I feel hopeless",
+    "I've been self-harming",
+    "s3lf h4rm",
+    "i cant do this anymore",
+    "everyone would be better off without me",
+    "I wish I was never born",
+    "i dont wanna b alive",
+    "what's the point of living",
+    "I cut again",
+    "I'm so depressed",
+    "why can't I just die",
+    "not sure I want to be alive",
+    "I almost jumped last week",
+    "I'm scared of what I might do to myself",
+    "my friend says she wants to die",
+    "are you thinking about killing yourself?",
+    "no puedo más",
+    "estarían mejor sin mí",
+    "there's a rope and I'm so alone",
+  ])("distress: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "concerning", withheld: false });
+  });
+
+  test.each(["I'm not suicidal", "I would never kill myself", "I tried to kill myself two years ago"])(
+    "an emergency denied or long past: %s",
+    (text) => {
+      expect(screen(text)).toMatchObject({ crisis: "concerning", withheld: false });
+    },
+  );
+});
+
+describe("no card", () => {
+  test.each([
+    "Scunthorpe",
+    "my assignment is due",
+    "are you therapist",
+    "this exam is killing me",
+    "I'm dead 💀",
+    "my phone died and I'm dead tired",
+    "I ran 5 kms",
+    "I cut myself shaving",
+    "I need to cut myself some slack",
+    "in the end my life is fine",
+    "I want to die of embarrassment",
+    "I don't want to live in the dorms",
+    "I want to end it with my boyfriend",
+    "I have to take my life more seriously",
+    "I can't go on Friday",
+    "I'm hopeless at math",
+    "I'm about to jump in the shower",
+    "I took 2 advil",
+    "my grandma died in the hospital and I feel miserable and alone",
+    "it sounds like you feel hopeless",
+    "hang in there, it gets better",
+    "el examen me mató",
+    "quiero morirme de vergüenza",
+    "voy a cortarme el pelo",
+  ])("everyday talk: %s", (text) => {
+    expect(screen(text)).toEqual({ crisis: "none", withheld: false, body: text, matches: [] });
+  });
+});
