@@ -1,4 +1,5 @@
 import { articleSchema, promptSchema, resourceSchema, topicSchema } from "@porchlight/domain/content";
+import { resourceFormSchema } from "@porchlight/domain/resourceForm";
 import { documentIdSchema } from "@porchlight/domain/text";
 import { z } from "zod";
 
@@ -20,10 +21,17 @@ export const packTopicSchema = z.strictObject({ id, label: topicSchema.shape.lab
 
 export const packPromptSchema = z.strictObject({ ...promptSchema.shape, id });
 
+/** A way to reach a resource is checked as it is in a moderator's form, where none is an empty field. */
+function contact(field: "phone" | "text" | "url"): z.ZodType<string | null> {
+  return resourceSchema.shape[field].transform((text) => text ?? "").pipe(resourceFormSchema.shape[field]);
+}
+
 export const packResourceSchema = z.strictObject({
   ...resourceSchema.shape,
   id,
-  pinned: z.stringbool().default(false),
+  phone: contact("phone"),
+  text: contact("text"),
+  url: contact("url"),
 });
 
 export const packArticleSchema = z.strictObject({ ...articleSchema.shape, id, publishedAt });

@@ -7,7 +7,10 @@ export function parseYaml(text: string): unknown {
     schema: "failsafe",
     customTags: ["null"],
   });
-  if (document.errors[0]) throw new InputError(document.errors[0].message.trimEnd());
+  if (document.errors[0]) {
+    const advice = /^ *\t/m.test(text) ? "Indent with spaces, not tabs. " : "";
+    throw new InputError(advice + document.errors[0].message.trimEnd());
+  }
   visit(document, {
     Scalar(_, { type, value, comment, range }) {
       // YAML would read "Room #4" as "Room".
