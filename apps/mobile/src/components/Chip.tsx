@@ -57,6 +57,11 @@ const useStyles = themedStyles(({ colors, tints }) => ({
     backgroundColor: colors.panel,
   },
   tile: { minHeight: sizes.control, paddingHorizontal: space.md, borderRadius: radius.control },
-  selected: { borderColor: colors.action, backgroundColor: tints.action },
+  // The heavier edge shows the choice to those who cannot tell the colors apart.
+  selected: {
+    borderColor: colors.action,
+    backgroundColor: tints.action,
+    boxShadow: `inset 0 0 0 1px ${colors.action}`,
+  },
   label: { fontWeight: "500", flexShrink: 1 },
 }));

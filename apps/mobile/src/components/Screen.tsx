@@ -51,6 +51,8 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
   const [footerHeight, setFooterHeight] = useState(0);
+  const [windowHeight, setWindowHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   usePageTitle(title);
 
   const bottom = aboveTabs ? 0 : insets.bottom;
@@ -90,6 +92,8 @@ export function Screen({
           bottomOffset={footerHeight + space.xxxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
+          onLayout={(event) => setWindowHeight(event.nativeEvent.layout.height)}
+          onContentSizeChange={(_width, height) => setContentHeight(height)}
           style={styles.fill}
           contentContainerStyle={styles.stretch}
         >
@@ -102,6 +106,7 @@ export function Screen({
       )}
       {footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
+          {contentHeight > windowHeight + 1 && <Divider />}
           <Column
             style={[styles.footer, column]}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}

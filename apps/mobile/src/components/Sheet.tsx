@@ -1,16 +1,16 @@
-import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
-import { Modal, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { Modal, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/theme/themedStyles";
-import { radius, sizes, space } from "@/theme/tokens";
+import { sizes, space } from "@/theme/tokens";
 import { Appear } from "./Appear";
-import { IconAction } from "./IconAction";
-import { Column, Row } from "./Layout";
-import { Text } from "./Text";
+import { Column } from "./Layout";
+import { SheetPanel } from "./SheetPanel";
 
-const DIALOG_WIDTH = 480;
+// Closing on a browser's touch would let the click that follows land on the page beneath.
+const tapEvent: string = Platform.OS === "web" ? "onClick" : "onTouchEnd";
 
 type Props = {
   open: boolean;
@@ -33,59 +33,44 @@ export function Sheet({ open, onClose, title, children, footer }: Props): ReactN
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={() => onClose()}
     >
-      <Appear from={0} style={StyleSheet.absoluteFill}>
-        <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-      </Appear>
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        <View
-          style={[
-            styles.frame,
-            floating ? styles.middle : styles.bottom,
-            { paddingTop: insets.top + space.xl },
-          ]}
-        >
-          <Appear
-            from={space.xxxl}
-            style={[styles.sheet, floating ? styles.floating : { paddingBottom: insets.bottom }]}
-          >
-            <Row style={styles.header}>
-              <Text variant="heading" level={2} grow>
-                {title}
-              </Text>
-              <IconAction icon={XIcon} label="Close" color="muted" onPress={onClose} />
-            </Row>
-            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-              {children}
-            </ScrollView>
-            {footer && (
-              <Column gap="sm" style={styles.footer}>
-                {footer}
-              </Column>
-            )}
-          </Appear>
+      <GestureHandlerRootView>
+        <Appear from={0} style={StyleSheet.absoluteFill}>
+          <View style={styles.scrim} {...{ [tapEvent]: () => onClose() }} />
+        </Appear>
+        <View style={[styles.frame, { paddingTop: insets.top + space.xl }, floating && styles.middle]}>
+          <KeyboardAvoidingView behavior="padding" style={styles.shrink}>
+            <Appear from={space.xxxl} style={styles.shrink}>
+              <SheetPanel title={title} floating={floating} onClose={onClose}>
+                <ScrollView
+                  tabIndex={0}
+                  style={styles.scroller}
+                  keyboardShouldPersistTaps="handled"
+                  contentContainerStyle={styles.body}
+                >
+                  {children}
+                </ScrollView>
+                {footer && (
+                  <Column gap="sm" style={styles.footer}>
+                    {footer}
+                  </Column>
+                )}
+              </SheetPanel>
+            </Appear>
+          </KeyboardAvoidingView>
         </View>
-      </KeyboardAvoidingView>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
 
 const useStyles = themedStyles(({ colors, veils }) => ({
   scrim: { flex: 1, backgroundColor: veils.scrim },
-  frame: { flex: 1, pointerEvents: "box-none" },
-  bottom: { justifyContent: "flex-end" },
+  frame: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
   middle: { justifyContent: "center", alignItems: "center", paddingBottom: space.xl },
-  sheet: {
-    flexShrink: 1,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.panel,
-  },
-  floating: { width: DIALOG_WIDTH, borderRadius: radius.sheet, borderWidth: 1 },
-  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.sm },
+  shrink: { flexShrink: 1 },
+  scroller: { outlineColor: colors.action, outlineOffset: -space.xxs },
   body: { gap: space.md, padding: space.lg, paddingTop: space.xs },
   footer: { paddingHorizontal: space.lg, paddingBottom: space.lg },
 }));

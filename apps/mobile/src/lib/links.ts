@@ -1,3 +1,5 @@
+import { parsePhone } from "@porchlight/domain/resourceForm";
+
 export type Contact =
   | { kind: "call"; number: string }
   | { kind: "text"; number: string; word?: string }
@@ -13,21 +15,17 @@ export function isOpenableLink(url: string): boolean {
   return isWebLink(url) || /^(tel|sms|mailto):/i.test(url.trim());
 }
 
-/** An extension is dialed after a pause, never as more digits of the number. */
-function dialable(number: string): string {
-  return number.replace(/(?:extension|ext\.?|x)\s*(?=\d+\s*$)/i, ",").replace(/[^\d+*,]/g, "");
-}
+/** Null for a phone field that is not exactly one number, since a guess could ring a stranger. */
+export function linkOfContact(contact: Contact): string | null {
+  if (contact.kind === "web") return contact.url;
+  if (contact.kind === "mail") return `mailto:${contact.address}`;
 
-export function linkOfContact(contact: Contact): string {
-  switch (contact.kind) {
-    case "call":
-      return `tel:${dialable(contact.number)}`;
-    case "text":
-      // iOS reads the body after "&" and Android after "?".
-      return `sms:${dialable(contact.number)}${contact.word ? `?&body=${encodeURIComponent(contact.word)}` : ""}`;
-    case "mail":
-      return `mailto:${contact.address}`;
-    case "web":
-      return contact.url;
-  }
+  // The comma is a pause before an extension.
+  const digits = parsePhone(contact.number)
+    ?.replace("ext.", ",")
+    .replace(/[^\d+,]/g, "");
+  if (!digits) return null;
+  if (contact.kind === "call") return `tel:${digits}`;
+  // iOS reads the body after "&" and Android after "?".
+  return contact.word ? `sms:${digits}?&body=${encodeURIComponent(contact.word)}` : `sms:${digits}`;
 }

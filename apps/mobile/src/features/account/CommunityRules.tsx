@@ -1,7 +1,7 @@
 import { ChatsCircleIcon } from "phosphor-react-native/src/icons/ChatsCircle";
 import { DoorIcon } from "phosphor-react-native/src/icons/Door";
 import { HeartIcon } from "phosphor-react-native/src/icons/Heart";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import type { ReactNode } from "react";
 import { type Point, PointList } from "./PointList";
 
@@ -12,7 +12,7 @@ const rules: Point[] = [
     text: "No insults, hate, threats, spam or sexual messages. They can lead to a warning or a suspension.",
   },
   {
-    icon: LockSimpleIcon,
+    icon: LockKeyIcon,
     title: "Keep it anonymous",
     text: "Don’t ask for or share names, numbers or handles, and don’t pass on what someone tells you.",
   },

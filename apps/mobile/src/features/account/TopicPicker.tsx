@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { SkeletonRows } from "@/components/Skeleton";
@@ -7,6 +7,9 @@ import { StatusView } from "@/components/StatusView";
 import { topicGlyph } from "@/components/TopicIcon";
 import { useTopics } from "@/features/session/useTopics";
 import { toggled } from "./toggled";
+
+/** In a narrower window a long word would break, so small phones and large text get one column. */
+const TWO_COLUMNS_FROM = 350;
 
 type Props = {
   value: readonly string[];
@@ -18,6 +21,7 @@ type Props = {
 /** The grid of topics, with its own loading, offline, error and empty states. */
 export function TopicPicker({ value, onChange, single }: Props): ReactNode {
   const { data: topics, isError, isPaused, refetch } = useTopics();
+  const { width, fontScale } = useWindowDimensions();
   const retry = { label: "Try again", onPress: () => void refetch() };
 
   if (!topics && isPaused) return <StatusView kind="offline" />;
@@ -46,11 +50,9 @@ export function TopicPicker({ value, onChange, single }: Props): ReactNode {
           icon={topicGlyph(id)}
           selected={chosen.includes(id)}
           onPress={() => onChange(single ? [id] : toggled(chosen, id))}
-          style={styles.tile}
+          style={{ flexGrow: 1, flexBasis: width / fontScale < TWO_COLUMNS_FROM ? "100%" : "40%" }}
         />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ tile: { flexGrow: 1, minWidth: "48%" } });

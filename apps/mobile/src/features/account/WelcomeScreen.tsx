@@ -22,7 +22,7 @@ export function WelcomeScreen(): ReactNode {
           Porchlight
         </Text>
         <Text variant={roomy ? "reading" : "body"} color="muted" center style={{ maxWidth: 300 }}>
-          Twenty minutes with a student on your campus who has been there. No real names.
+          Twenty minutes with a student on your campus who has been there. No&nbsp;real&nbsp;names.
         </Text>
       </Column>
       <Card>

@@ -26,7 +26,7 @@ export function ContactButton({
   const address = contactAddress(contact);
 
   async function reach(): Promise<void> {
-    const opened = (!needsPhone || canDial()) && (await openLink(link));
+    const opened = link !== null && (!needsPhone || canDial()) && (await openLink(link));
     setShowing(!opened);
   }
 
@@ -40,7 +40,7 @@ export function ContactButton({
         footer={
           <>
             <CopyAction text={address} />
-            {needsPhone && !canDial() && (
+            {link !== null && needsPhone && !canDial() && (
               <Button label="Try from this device" variant="second" onPress={() => openLink(link)} />
             )}
           </>

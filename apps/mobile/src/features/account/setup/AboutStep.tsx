@@ -34,19 +34,19 @@ export function AboutStep(): ReactNode {
       }
     >
       <StepIntro title="A little about you">
-        It helps us match you well. Other students don’t see it, and you can change it in Settings.
+        It helps us match you well. It’s never shown to other students, and you can change it in Settings.
       </StepIntro>
-      <Section
-        title="What have you been through?"
-        hint="Pick at least one. If you choose to help, these are the chats you’ll be offered."
-      >
-        <TopicPicker value={draft.topics} onChange={(topics) => change({ topics })} />
-      </Section>
       <Section title="Gender">
         <GenderPicker value={draft.gender} onChange={(gender) => change({ gender })} />
       </Section>
       <Section title="Languages" hint="Pick all that you’re comfortable chatting in.">
         <LanguagePicker value={draft.languages} onChange={(languages) => change({ languages })} />
+      </Section>
+      <Section
+        title="What have you been through?"
+        hint="Pick at least one. If you choose to help, these are the chats you’ll be offered."
+      >
+        <TopicPicker value={draft.topics} onChange={(topics) => change({ topics })} />
       </Section>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { InlineError } from "@/components/InlineError";
+import { Column } from "@/components/Layout";
 import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { useToast } from "@/components/useToast";
@@ -43,17 +44,7 @@ export function RulesStep(): ReactNode {
   }
 
   return (
-    <Screen
-      title="Step 3 of 3"
-      back="/setup/about"
-      gap="xl"
-      footer={
-        <>
-          <InlineError message={create.error && explain(create.error)} />
-          <PatientButton label="Agree and join" attempt={create} onPress={join} />
-        </>
-      }
-    >
+    <Screen title="Step 3 of 3" back="/setup/about" gap="xl">
       <StepIntro title="Before you come in">
         Here’s how we look after each other, and what happens to what you say.
       </StepIntro>
@@ -63,6 +54,11 @@ export function RulesStep(): ReactNode {
       <Section title="Who can see what">
         <WhoCanSeeWhat />
       </Section>
+      {/* After the text and not pinned over it, so that nobody agrees to what they have not passed. */}
+      <Column>
+        <InlineError message={create.error && explain(create.error)} />
+        <PatientButton label="Agree and join" attempt={create} onPress={join} />
+      </Column>
     </Screen>
   );
 }

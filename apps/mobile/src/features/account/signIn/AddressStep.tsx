@@ -1,6 +1,6 @@
 import { parseMailbox } from "@porchlight/domain/mailbox";
 import { explain, Refusal } from "@porchlight/domain/refusal";
-import { LockSimpleIcon } from "phosphor-react-native/src/icons/LockSimple";
+import { LockKeyIcon } from "phosphor-react-native/src/icons/LockKey";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
 import { ListGroup } from "@/components/ListGroup";
@@ -66,7 +66,7 @@ export function AddressStep({ lastAddress, onSent }: Props): ReactNode {
       ) : (
         <ListGroup>
           <ListRow
-            icon={LockSimpleIcon}
+            icon={LockKeyIcon}
             tone="lamp"
             title="Your address stays private"
             subtitle="It shows us which campus is yours. Other students and moderators never see it."

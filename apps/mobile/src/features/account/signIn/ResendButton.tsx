@@ -1,7 +1,10 @@
 import { SECOND_MS } from "@porchlight/domain/limits";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
+import { Column } from "@/components/Layout";
+import { Text } from "@/components/Text";
 import { formatCountdown, useSecondsLeft } from "@/lib/useCountdown";
+import { sizes } from "@/theme/tokens";
 
 const COOL_DOWN_MS = 30 * SECOND_MS;
 
@@ -9,13 +12,12 @@ type Props = { sentAt: number; busy: boolean; onPress: () => void };
 
 export function ResendButton({ sentAt, busy, onPress }: Props): ReactNode {
   const wait = useSecondsLeft(sentAt + COOL_DOWN_MS);
+  if (wait === 0) return <Button variant="plain" label="Send a new link" busy={busy} onPress={onPress} />;
   return (
-    <Button
-      variant="plain"
-      label={wait > 0 ? `Send a new link in ${formatCountdown(wait)}` : "Send a new link"}
-      disabled={wait > 0}
-      busy={busy}
-      onPress={onPress}
-    />
+    <Column justify="center" style={{ minHeight: sizes.touch }}>
+      <Text color="muted" center tabular>
+        You can send a new link in {formatCountdown(wait)}
+      </Text>
+    </Column>
   );
 }
