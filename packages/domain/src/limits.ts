@@ -41,6 +41,9 @@ export const limits = {
   archiveMs: 30 * DAY_MS,
   usernameHoldMs: 30 * DAY_MS,
 
+  helpingWeeks: 8,
+  historyPage: 25,
+
   moderationPage: 25,
   queueCount: 99,
   resourceLineLength: 100,
