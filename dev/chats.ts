@@ -1,9 +1,10 @@
 import { randomUUID } from "node:crypto";
-import { watchMessages } from "@porchlight/client/messages";
+import { fieldsOf } from "@porchlight/client/documents";
 import type { ChatView, RequestView, Seated } from "@porchlight/domain/activity";
 import type { CallInput, CallResult } from "@porchlight/domain/calls";
-import type { ChatLine } from "@porchlight/domain/message";
+import { byArrival, type ChatLine, messageSchema } from "@porchlight/domain/message";
 import { Refusal } from "@porchlight/domain/refusal";
+import { collection, getDocsFromServer, query, where } from "firebase/firestore";
 import type { Student } from "./student";
 
 type Ask = Partial<CallInput<"requestChat">>;
@@ -40,15 +41,10 @@ export function say(student: Student, text: string): Promise<CallResult<"sendMes
   return student.call("sendMessage", { chatId: latestChat(student).id, id: randomUUID(), text });
 }
 
-/** All that the student's device can read of their chat right now. */
-export function messagesOf(student: Student): Promise<ChatLine[]> {
-  return new Promise((resolve, reject) => {
-    const stop = watchMessages(student.client, latestChat(student), {
-      next(messages) {
-        stop();
-        resolve(messages);
-      },
-      error: reject,
-    });
-  });
+/** All that the student's device can read of their chat right now. A listener would answer from its cache. */
+export async function messagesOf(student: Student): Promise<ChatLine[]> {
+  const { id, seat } = latestChat(student);
+  const messages = collection(student.client.db, "chats", id, "messages");
+  const { docs } = await getDocsFromServer(query(messages, where("audience", "array-contains", seat)));
+  return docs.map((doc) => messageSchema.parse(fieldsOf(doc))).sort(byArrival);
 }
