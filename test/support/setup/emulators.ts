@@ -1,9 +1,29 @@
+import { readFile } from "node:fs/promises";
+import { firebaseOptions, urlOf } from "../../../dev/addresses";
+import { fetchJson } from "../../../dev/fetchJson";
 import { seedContent } from "../../../dev/seed/content";
 import { isListening } from "../../../dev/stack/prerequisites";
+import { fromRoot } from "../../../dev/stack/settings";
 import { SetupError } from "../../../dev/stack/SetupError";
 import { startStack } from "../../../dev/stack/startStack";
+import { type IndexUsage, missingIndexes } from "../indexUsage";
 import { services } from "../services";
 import { addresses, attached } from "../stack";
+
+/** The emulator answers any query, but Firestore refuses one that has no index. */
+async function checkIndexes() {
+  const project = `projects/${firebaseOptions.projectId}`;
+  const usage = await fetchJson<IndexUsage>(
+    `${urlOf(addresses, "firestore")}/emulator/v1/${project}:indexUsage?database=${project}/databases/(default)`,
+  );
+  const { indexes } = JSON.parse(await readFile(fromRoot("firestore.indexes.json"), "utf8"));
+  const missing = missingIndexes(usage, indexes);
+  if (missing.length > 0) {
+    // Vitest only prints an error from a teardown.
+    process.exitCode = 1;
+    throw new SetupError(`firestore.indexes.json lacks indexes that the tests used:\n${missing.join("\n")}`);
+  }
+}
 
 /** Global setup for every runner that needs the emulators. Returns its teardown. */
 export default async function setUpEmulators(): Promise<() => Promise<void>> {
@@ -16,5 +36,5 @@ export default async function setUpEmulators(): Promise<() => Promise<void>> {
   const stack = await startStack("test");
   process.env.PORCHLIGHT_TEST_STACK = "running";
   await seedContent(services);
-  return () => stack.stop();
+  return () => checkIndexes().finally(() => stack.stop());
 }
