@@ -4,6 +4,6 @@ export async function fetchJson<Answer>(url: string, body?: object): Promise<Ans
     url,
     body && { method: "POST", headers: { "Content-Type": "application/json" }, body: JSON.stringify(body) },
   );
-  if (!response.ok) throw new Error(`${response.status} from ${url}: ${await response.text()}`);
+  if (!response.ok) throw new Error((await response.text()) || `${url} answered ${response.status}.`);
   return (await response.json()) as Answer;
 }

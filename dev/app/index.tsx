@@ -7,6 +7,7 @@ import { urlOf } from "../addresses";
 import { connectClient } from "../connectClient";
 import { addresses, persistence } from "./device";
 import { createLocalPush } from "./localPush";
+import { DevFrame } from "./panel/DevFrame";
 
 const client = connectClient(addresses, { persistence });
 
@@ -18,7 +19,9 @@ const services = {
 };
 
 function DevApp(): ReactNode {
-  return <App services={services} />;
+  const app = <App services={services} />;
+  // Browser tests set this, to see only what a student sees.
+  return "hideDevPanel" in globalThis ? app : <DevFrame client={client}>{app}</DevFrame>;
 }
 
 registerRootComponent(DevApp);

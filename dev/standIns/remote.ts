@@ -1,3 +1,4 @@
+import type { Side } from "@porchlight/domain/activity";
 import type { PushPayload } from "@porchlight/domain/push";
 import { type Addresses, urlOf } from "../addresses";
 import { fetchJson } from "../fetchJson";
@@ -12,6 +13,9 @@ type StandIns = {
   /** Acts as a tap on that alert, in the open app or the next one to start. */
   tapPush: (userId: string, payload: PushPayload) => Promise<void>;
   pushLog: (userId: string) => Promise<PushLog>;
+  /** Has the practice peer take that side of a chat with this user. */
+  callPracticePeer: (userId: string, side: Side) => Promise<void>;
+  skipToNextDeadline: (userId: string) => Promise<void>;
   /** Resolves once no deadline is being settled. */
   pauseScheduler: () => Promise<void>;
   resumeScheduler: () => Promise<void>;
@@ -23,6 +27,8 @@ export function standInsAt(addresses: Addresses): StandIns {
     sendPush: (userId, payload) => fetchJson(`${url}/users/${userId}/pushes`, payload),
     tapPush: (userId, payload) => fetchJson(`${url}/users/${userId}/taps`, payload),
     pushLog: (userId) => fetchJson(`${url}/users/${userId}/pushes`),
+    callPracticePeer: (userId, side) => fetchJson(`${url}/users/${userId}/practice`, { side }),
+    skipToNextDeadline: (userId) => fetchJson(`${url}/users/${userId}/skips`, {}),
     pauseScheduler: () => fetchJson(`${url}/scheduler`, { paused: true }),
     resumeScheduler: () => fetchJson(`${url}/scheduler`, { paused: false }),
   };

@@ -15,6 +15,7 @@ export { expect };
 
 type Device = BrowserContextOptions & {
   path?: string;
+  devPanel?: boolean;
   /** Runs before the app loads: the place for routes, listeners and a wrong clock. */
   prepare?: (page: Page) => unknown;
 };
@@ -35,14 +36,14 @@ const localSockets = new RegExp(
 /** Reanimated says this in a development bundle only. */
 const reducedMotionNotice = /Reduced motion setting is enabled/;
 
-async function watchContext(context: BrowserContext, complaints: string[]) {
+async function watchContext(context: BrowserContext, complaints: string[], devPanel = false) {
   context.on("weberror", (failure) => complaints.push(`uncaught: ${failure.error().stack}`));
   context.on("console", (message) => {
     if (message.type() === "error" || message.type() === "warning") {
       complaints.push(`${message.type()}: ${message.text()} (${message.location().url})`);
     }
   });
-  await context.addInitScript(() => Object.assign(globalThis, { hideDevPanel: true }));
+  if (!devPanel) await context.addInitScript(() => Object.assign(globalThis, { hideDevPanel: true }));
 }
 
 /** Hands the tab the sign-in that `student` got by mail, as if they had signed in there and reloaded. */
@@ -81,10 +82,10 @@ export const test = base.extend<Fixtures>({
 
   openApp: async ({ browser, complaints }, use) => {
     const contexts: BrowserContext[] = [];
-    await use(async (student, { path = "/", prepare, ...options } = {}) => {
+    await use(async (student, { path = "/", devPanel, prepare, ...options } = {}) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      await watchContext(context, complaints);
+      await watchContext(context, complaints, devPanel);
       const page = await context.newPage();
       if (student) await copySignIn(page, student);
       await prepare?.(page);
