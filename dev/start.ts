@@ -4,7 +4,7 @@ import { text } from "node:stream/consumers";
 import { execaNode } from "execa";
 import { urlOf } from "./addresses";
 import { sampleAccounts, sampleCampuses } from "./samples";
-import { expo } from "./stack/expo";
+import { bundleDevApp } from "./stack/expo";
 import { opensPort } from "./stack/prerequisites";
 import { addressesOf, fromRoot } from "./stack/settings";
 import { SetupError } from "./stack/SetupError";
@@ -28,7 +28,7 @@ Porchlight is running at ${url}
 }
 
 /** Asks for the page's script as a browser would, so that the address works as soon as it is printed. */
-async function bundleApp(url: string): Promise<void> {
+async function warmUp(url: string): Promise<void> {
   console.log("Bundling the app, which takes a minute or two the first time…");
   const read = async (path: string): Promise<string> => {
     const [response] = await once(get(new URL(path, url), { signal: stopping.signal }), "response");
@@ -48,13 +48,13 @@ async function run(): Promise<void> {
     stdout: "inherit",
     stderr: "inherit",
   } as const;
-  const metro = expo("dev/app", ["start", "--localhost", `--port=${addresses.ports.app}`], untilStopped);
+  const metro = bundleDevApp(["start", "--localhost", `--port=${addresses.ports.app}`], untilStopped);
   try {
     const seeding = await execaNode(fromRoot("dev/seed/seed.ts"), untilStopped);
     if (stopping.signal.aborted) return;
     if (seeding.failed) console.error("Some sample data could not be loaded: see above.");
     if (await opensPort(metro, addresses.ports.app)) {
-      await bundleApp(urlOf(addresses, "app"));
+      await warmUp(urlOf(addresses, "app"));
       console.log(welcome(urlOf(addresses, "app")));
     }
     await Promise.race([stopped, metro, stack.ended]);

@@ -1,7 +1,7 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
 import sirv from "sirv";
-import { expo } from "../../../dev/stack/expo";
+import { bundleDevApp } from "../../../dev/stack/expo";
 import { fromRoot } from "../../../dev/stack/settings";
 import { addresses, attached } from "../stack";
 import setUpEmulators from "./emulators";
@@ -13,7 +13,7 @@ export default async function setUpWebApp(): Promise<() => Promise<void>> {
   const folder = fromRoot(`dev/app/dist/web-${addresses.ports.app}`);
   const [tearDownEmulators] = await Promise.all([
     setUpEmulators(),
-    expo("dev/app", ["export", "--platform=web", `--output-dir=${folder}`]),
+    bundleDevApp(["export", "--platform=web", `--output-dir=${folder}`]),
   ]);
   const server = createServer(sirv(folder, { single: true, etag: true }));
   await once(server.listen(addresses.ports.app, addresses.host), "listening");
