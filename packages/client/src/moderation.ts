@@ -66,6 +66,18 @@ export function watchQueue(
   return watchList(onCampus(desk, "cases", ...kind, ...order, limit(count)), caseSchema, watcher);
 }
 
+export function watchEmergencies(desk: Desk, watcher: Watcher<Case[]>): () => void {
+  const urgent = [where("state", "==", "open"), where("emergency", "==", true)];
+  const newest = onCampus(
+    desk,
+    "cases",
+    ...urgent,
+    orderBy("openedAt", "desc"),
+    limit(limits.moderationPage),
+  );
+  return watchList(newest, caseSchema, watcher);
+}
+
 /** Stops one past `limits.queueCount`, so that a long queue costs no more than a short one. */
 export async function countOpenCases(desk: Desk): Promise<number> {
   const open = onCampus(desk, "cases", where("state", "==", "open"), limit(limits.queueCount + 1));

@@ -20,3 +20,8 @@ export const reportFormSchema = z.object({
       `Details can be up to ${limits.reportDetailsLength} characters.`,
     ),
 });
+
+/** Worry for someone is no reason never to meet them again. */
+export function keepsApart(reason?: ReportReason): boolean {
+  return reason !== "self_harm";
+}

@@ -13,13 +13,13 @@ function pasted(text: string): string {
 /** A number that can be dialed, still grouped as it was typed. Null if it is not exactly one number. */
 export function parsePhone(typed: string): string | null {
   const [, main = "", extension] =
-    /^(?:(?:tel|sms|phone|call|text)\b:? ?)?(.*?)(?:[ ,;]*(?:extension|ext[.:=]?|x|#) ?(\d{1,6}))?\.?$/i.exec(
+    /^(?:(?:tel|sms|phone|call|text)\b:? ?)?(.*?)(?:[ ,;.]*(?:extension|ext[.:=]?|x|#) ?(\d{1,6}))?[ .]*$/i.exec(
       pasted(typed).replace(/[\u2010-\u2015\u2212]/g, "-"),
     ) ?? [];
   const number = main
     .replace(/^\((\+\d+)\)/, "$1")
     // The 0 of "+44 (0)20" is only dialed without the country code.
-    .replace(/^(\+\d+) ?\(0\) ?/, "$1 ")
+    .replace(/^(\+\d+) ?\(0\) ?(?=\d)/, "$1 ")
     // "273-TALK (8255)" gives its ending twice.
     .replace(/([a-z]) ?\(\d+\)$/i, "$1");
   // Only a whole North American number may be spelled, so that "988 now" is never taken for one.

@@ -1,12 +1,14 @@
 import { afterEnding, type Chat, otherSide, uidOn } from "@porchlight/domain/chat";
 import type { ExcerptLine } from "@porchlight/domain/moderation";
 import { Refusal } from "@porchlight/domain/refusal";
+import { keepsApart } from "@porchlight/domain/report";
 import { loadChatter } from "../account/student";
 import { noteOnSummary } from "../chat/afterwards";
 import { loadOwnChat, saveChat } from "../chat/lifecycle";
 import { commit } from "../commit";
 import type { Handler } from "../handler";
 import { keepApart } from "../matching/blocks";
+import { screenText } from "../safety/screenText";
 import { chatAsSubject, openCase } from "./cases";
 import { excerptOf } from "./excerpt";
 
@@ -19,10 +21,12 @@ function noteOf({ id, note, startedAt }: Chat): ExcerptLine[] {
     : [];
 }
 
-export const reportChat: Handler<"reportChat"> = (services, { uid }, { chatId, reason, details }) =>
+export const reportChat: Handler<"reportChat"> = (services, { uid }, { chatId, reason, details: typed }) =>
   commit(services, async (change) => {
     const { store, now } = change;
     const [{ chat, side }] = await Promise.all([loadOwnChat(change, uid, chatId), loadChatter(change, uid)]);
+    // Masked like a message, since no moderator may see an address.
+    const { body: details } = await screenText(services.db, chat.campusId, typed);
     const ref = store.reports.doc(`${chatId}_${side}`);
     const [earlier] = await change.read(ref);
     if (earlier?.reason === reason && (earlier.details ?? "") === details) return;
@@ -48,8 +52,7 @@ export const reportChat: Handler<"reportChat"> = (services, { uid }, { chatId, r
     await openCase(change, chatAsSubject(chat, now), { userId: reportedId, reason });
     await noteOnSummary(change, uid, chatId, { reported: true });
 
-    // Worry for someone is no reason never to meet them again.
-    if (reason === "self_harm") return;
+    if (!keepsApart(reason)) return;
     await keepApart(change, chat);
     await noteOnSummary(change, uid, chatId, { blocked: true });
   });

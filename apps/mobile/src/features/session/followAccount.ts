@@ -14,7 +14,7 @@ import { useSession } from "./session";
 const storedSchema = z.object({ user: userSchema, campus: campusSchema.nullable() });
 
 /** A listener that fails stays dead, so this starts it again, less and less often. */
-function keepWatching<Value>(
+export function keepWatching<Value>(
   watch: (watcher: Watcher<Value>) => () => void,
   watcher: Watcher<Value>,
 ): () => void {

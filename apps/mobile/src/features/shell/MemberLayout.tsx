@@ -2,6 +2,8 @@ import { Stack } from "expo-router";
 import type { ReactNode } from "react";
 import { ActivityGuide } from "@/features/matching/guide/ActivityGuide";
 import { LeaseKeeper } from "@/features/matching/light/LeaseKeeper";
+import { EmergencyAlerts } from "@/features/moderation/EmergencyAlerts";
+import { NoticeSheets } from "@/features/notices/NoticeSheets";
 import { Gate } from "./Gate";
 
 /** Every route that needs a profile. App-wide effects and sheets that need one go beside the stack. */
@@ -11,6 +13,8 @@ export function MemberLayout(): ReactNode {
       <Stack screenOptions={{ headerShown: false }} />
       <ActivityGuide />
       <LeaseKeeper />
+      <NoticeSheets />
+      <EmergencyAlerts />
     </Gate>
   );
 }

@@ -18,7 +18,9 @@ export const tabs = [
   { name: "profile", label: "Profile", icon: UserCircleIcon },
 ];
 
-export function TabStrip({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+type Props = BottomTabBarProps & { items?: readonly (typeof tabs)[number][] };
+
+export function TabStrip({ state, navigation, insets, items = tabs }: Props): ReactNode {
   const styles = useStyles();
 
   function open(name: string): void {
@@ -31,7 +33,7 @@ export function TabStrip({ state, navigation, insets }: BottomTabBarProps): Reac
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, label, icon }) => {
+        {items.map(({ name, label, icon }) => {
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? "action" : "muted";
           return (

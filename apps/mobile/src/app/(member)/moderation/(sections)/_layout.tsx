@@ -1,0 +1,1 @@
+export { SectionsRoute as default } from "@/features/moderation/routes";

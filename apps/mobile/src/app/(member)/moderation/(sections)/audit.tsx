@@ -1,0 +1,1 @@
+export { AuditRoute as default } from "@/features/moderation/routes";

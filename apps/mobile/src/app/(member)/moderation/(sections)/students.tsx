@@ -1,0 +1,1 @@
+export { StudentsRoute as default } from "@/features/moderation/routes";

@@ -1,0 +1,129 @@
+import { call } from "@porchlight/client/call";
+import { type Resource, resourceKindSchema } from "@porchlight/domain/content";
+import { limits } from "@porchlight/domain/limits";
+import { explain } from "@porchlight/domain/refusal";
+import { type ResourceForm, resourceFormSchema } from "@porchlight/domain/resourceForm";
+import { lengthOf, tidyLine } from "@porchlight/domain/text";
+import { randomUUID } from "expo-crypto";
+import { type ComponentProps, type ReactNode, useState } from "react";
+import { Button } from "@/components/Button";
+import { Checkbox } from "@/components/Checkbox";
+import { Chip } from "@/components/Chip";
+import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { InlineError } from "@/components/InlineError";
+import { Row } from "@/components/Layout";
+import { Sheet } from "@/components/Sheet";
+import { TextField } from "@/components/TextField";
+import { useToast } from "@/components/useToast";
+import { kindLooks } from "./kinds";
+import { useResourceChange } from "./useResourceChange";
+
+type TextName = Exclude<keyof ResourceForm, "kind" | "pinned">;
+
+function formOf(resource?: Resource): ResourceForm {
+  return {
+    name: resource?.name ?? "",
+    kind: resource?.kind ?? "counseling",
+    description: resource?.description ?? "",
+    phone: resource?.phone ?? "",
+    text: resource?.text ?? "",
+    url: resource?.url ?? "",
+    hours: resource?.hours ?? "",
+    pinned: resource?.pinned ?? false,
+  };
+}
+
+/** Edits `resource`, or adds one without it. */
+export function ResourceEditor({
+  resource,
+  onClose,
+}: {
+  resource?: Resource;
+  onClose: () => void;
+}): ReactNode {
+  const toast = useToast();
+  const [id] = useState(() => resource?.id ?? randomUUID());
+  const [form, setForm] = useState(formOf(resource));
+  const [tried, setTried] = useState(false);
+  const [leaving, setLeaving] = useState(false);
+  const save = useResourceChange<void>(async (client) => {
+    await call(client, resource ? "editResource" : "addResource", { id, form });
+    toast("Resource saved");
+    onClose();
+  });
+  const issues = resourceFormSchema.safeParse(form).error?.issues ?? [];
+  const edited = JSON.stringify(form) !== JSON.stringify(formOf(resource));
+
+  function submit(): void {
+    setTried(true);
+    if (issues.length === 0 && !save.isPending) save.mutate();
+  }
+
+  function field(name: TextName): Partial<ComponentProps<typeof TextField>> {
+    return {
+      value: form[name],
+      onChangeText: (text) => setForm((earlier) => ({ ...earlier, [name]: text })),
+      onSubmitEditing: submit,
+      error: tried ? issues.find(({ path }) => path[0] === name)?.message : null,
+    };
+  }
+
+  const problem = tried && issues.length > 0 ? "Check the marked fields." : save.error && explain(save.error);
+  return (
+    <Sheet
+      open
+      title={resource ? "Edit resource" : "Add a resource"}
+      onClose={edited ? () => setLeaving(true) : onClose}
+      footer={
+        <>
+          <InlineError message={problem} />
+          <Button label="Save resource" busy={save.isPending} onPress={submit} />
+        </>
+      }
+    >
+      <TextField {...field("name")} label="Name" autoCapitalize="words" />
+      <Row role="radiogroup" aria-label="Kind" wrap>
+        {resourceKindSchema.options.map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={kindLooks[kind].label}
+            selected={kind === form.kind}
+            onPress={() => setForm({ ...form, kind })}
+          />
+        ))}
+      </Row>
+      <TextField {...field("phone")} label="Phone number" inputMode="tel" />
+      <TextField {...field("text")} label="Number for texts" inputMode="tel" />
+      <TextField
+        {...field("url")}
+        label="Website"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <TextField {...field("hours")} label="Hours" placeholder="Mon–Fri 9am–5pm" />
+      <TextField
+        {...field("description")}
+        label="Description"
+        hint="What it’s for, and where to find it."
+        multiline
+        counter={{ count: lengthOf(tidyLine(form.description)), max: limits.resourceDescriptionLength }}
+      />
+      <Checkbox
+        label="Pin near the top"
+        checked={form.pinned}
+        onChange={(pinned) => setForm({ ...form, pinned })}
+      />
+      <ConfirmSheet
+        open={leaving}
+        title="Discard your changes?"
+        confirmLabel="Discard"
+        cancelLabel="Keep editing"
+        tone="alarm"
+        onConfirm={onClose}
+        onClose={() => setLeaving(false)}
+      />
+    </Sheet>
+  );
+}
