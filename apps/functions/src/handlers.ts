@@ -14,10 +14,11 @@ import { acknowledgeNotice } from "./moderation/notices";
 import { reportChat } from "./moderation/reportChat";
 import { addResource, editResource, pinResource, removeResource } from "./moderation/resources";
 import { caseStandings, listStudents, reinstateStudent } from "./moderation/students";
+import { probeCheck, screenLists } from "./safety/screenText";
 
 const answerOnly = async (): Promise<void> => {};
 
-export const sendHandlers: Handlers<SendCallName> = { sendMessage, probeCheck: answerOnly };
+export const sendHandlers: Handlers<SendCallName> = { sendMessage, probeCheck, screenLists };
 
 export const apiHandlers: Handlers<Exclude<CallName, SendCallName>> = {
   syncClock: answerOnly,

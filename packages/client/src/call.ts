@@ -4,7 +4,7 @@ import { Refusal, type RefusalReason } from "@porchlight/domain/refusal";
 import { FunctionsError, httpsCallable } from "firebase/functions";
 import type { Client } from "./client";
 
-const sendCallNames: Record<SendCallName, true> = { sendMessage: true, probeCheck: true };
+const sendCallNames: Record<SendCallName, true> = { sendMessage: true, probeCheck: true, screenLists: true };
 
 /** Calls the server. It throws a `Refusal` for a permanent "no"; any other error is worth a retry. */
 export async function call<Name extends CallName>(

@@ -5,14 +5,15 @@ import type { Functions } from "firebase/functions";
 type Handles = { auth: Auth; db: Firestore; functions: Functions };
 
 /** The server's time, whatever the device's clock says. */
-type Clock = { now: () => number; set: (serverNow: number) => void };
+type Clock = { now: () => number; set: (serverNow: number) => void; isSet: () => boolean };
 
 export type Client = Handles & { clock: Clock };
 
 export function createClient(handles: Handles): Client {
-  let offset = 0;
+  let offset: number | undefined;
   const clock: Clock = {
-    now: () => Date.now() + offset,
+    now: () => Date.now() + (offset ?? 0),
+    isSet: () => offset !== undefined,
     set: (serverNow) => {
       offset = serverNow - Date.now();
     },

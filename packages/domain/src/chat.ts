@@ -93,14 +93,19 @@ export function afterExtendAnswer(stored: Chat, side: Side, answer: ExtendAnswer
   return { ...chat, state: "extend_pending", extend: { by: side, expiresAt, outcome: "pending" } };
 }
 
-/** Who gets a safety card: both in an emergency, else its subject, and nobody who has just seen its like. */
-export function cardAudience(chat: Chat, card: ShownCard): Side[] {
-  const covers = (shown: ShownCard): boolean =>
+/** Whether a card that has just been shown makes another needless. */
+export function covers(shown: ShownCard, card: ShownCard): boolean {
+  return (
     shown.about === card.about &&
     card.at - shown.at < limits.cardGapMs &&
-    (shown.level === "emergency" || card.level === "concerning");
+    (shown.level === "emergency" || card.level === "concerning")
+  );
+}
+
+/** Who gets a safety card: both in an emergency, else its subject, and nobody who has just seen its like. */
+export function cardAudience(chat: Chat, card: ShownCard): Side[] {
   const meant = card.level === "emergency" ? sides : [card.about];
-  return meant.filter((side) => !chat.seats[side].cards.some(covers));
+  return meant.filter((side) => !chat.seats[side].cards.some((shown) => covers(shown, card)));
 }
 
 function secondsOf(startedAt: number, endedAt: number): number {

@@ -32,6 +32,7 @@ export const limits = {
   extensions: 2,
   extendAnswerMs: 60 * SECOND_MS,
   endingSoonMs: 2 * MINUTE_MS,
+  typingMarkMs: 25 * SECOND_MS,
   peerGoneMs: 2 * MINUTE_MS,
   cardGapMs: 5 * MINUTE_MS,
   outageMarkMs: 30 * SECOND_MS,

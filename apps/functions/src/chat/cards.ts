@@ -1,3 +1,4 @@
+import { randomUUID } from "node:crypto";
 import { cardAudience, type Chat, isLive, type ShownCard, uidOn } from "@porchlight/domain/chat";
 import { FieldValue } from "firebase-admin/firestore";
 import type { Change } from "../store/change";
@@ -7,18 +8,22 @@ export async function showCard(
   change: Change,
   chat: Chat,
   { level, about }: Omit<ShownCard, "at">,
+  id: string = randomUUID(),
 ): Promise<void> {
   const card = { level, about, at: change.now };
   const audience = cardAudience(chat, card);
   if (!isLive(chat, change.now)) {
-    if (audience.includes(about)) chat.seats[about].cards.push(card);
+    // If the timer is late, the summary has yet to be made from these.
+    if (chat.seats[about].cards.length === 0) chat.seats[about].cards.push(card);
     const [activity] = await change.read(change.store.activity.doc(uidOn(chat, about)));
     if (activity?.summary?.id === chat.id) activity.summary.cardShown = true;
     return;
   }
   if (audience.length === 0) return;
   for (const side of audience) chat.seats[side].cards.push(card);
-  change.put(change.store.messages(chat.id).doc(), {
+  const ref = change.store.messages(chat.id).doc(id);
+  await change.read(ref);
+  change.put(ref, {
     senderId: "system",
     kind: "safety",
     body: "",

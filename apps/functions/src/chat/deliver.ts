@@ -1,8 +1,8 @@
 import type { Screened } from "@porchlight/domain/calls/contract";
 import { limits } from "@porchlight/domain/limits";
-import { type Sender, spendBudget } from "@porchlight/domain/message";
+import { cardIdOf, isTooLong, type Sender, spendBudget } from "@porchlight/domain/message";
 import type { RefusalReason } from "@porchlight/domain/refusal";
-import { lengthOf, tidyText } from "@porchlight/domain/text";
+import { tidyText } from "@porchlight/domain/text";
 import { FieldValue, type Timestamp } from "firebase-admin/firestore";
 import { commit } from "../commit";
 import type { Handler } from "../handler";
@@ -19,12 +19,20 @@ type Outgoing = { uid: string; chatId: string; id: string; text: string; heldAt?
 
 function admit(sender: Sender, { id, text, heldAt }: Outgoing, now: number): RefusalReason | null {
   if (now >= sender.openUntil) return "chat_over";
-  if (lengthOf(text) > limits.messageLength) return "message_too_long";
+  if (isTooLong(text)) return "message_too_long";
   if (heldAt) return null;
   const budgetAt = spendBudget(sender.budgetAt, now);
   if (budgetAt === null) return "message_rate";
   Object.assign(sender, { budgetAt, spentOn: id });
   return null;
+}
+
+/** Each level has an allowance of its own, so that a flood of abuse cannot use up an emergency's. */
+function mayFlagUnsent(sender: Sender, id: string, level: StoredMessage["flagLevel"]): boolean {
+  const flagged = sender.unsent?.[level] ?? [];
+  if (flagged.includes(id) || flagged.length >= limits.unsentFlagsPerLevel) return false;
+  sender.unsent = { ...sender.unsent, [level]: [...flagged, id] };
+  return true;
 }
 
 function answerFor({ delivery, flagLevel }: StoredMessage): Screened {
@@ -63,27 +71,41 @@ async function deliver(change: Change, outgoing: Outgoing): Promise<Screened> {
 
   if (message.flagLevel !== "none") {
     const { chat, side } = await loadOwnChat(change, uid, chatId);
-    await flagMessage(change, chat, { id, side, verdict, delivery: refusal ? "not_sent" : message.delivery });
-    if (crisis !== "none") await showCard(change, chat, { level: crisis, about: side });
+    if (!refusal || mayFlagUnsent(sender, id, message.flagLevel))
+      await flagMessage(change, chat, {
+        id,
+        side,
+        verdict,
+        delivery: refusal ? "not_sent" : message.delivery,
+      });
+    if (crisis !== "none") await showCard(change, chat, { level: crisis, about: side }, cardIdOf(id));
   }
   return refusal ? { refusal, crisis } : answerFor(message);
 }
 
-export const sendMessage: Handler<"sendMessage"> = (services, { uid }, input) =>
-  commit(services, (change) => deliver(change, { ...input, uid }));
+/** Takes a held message out, if it is still there. A caller may take only their own. */
+async function takeHeld(
+  change: Change,
+  chatId: string,
+  id: string,
+  caller?: string,
+): Promise<Outgoing | null> {
+  const ref = change.store.held(chatId).doc(id);
+  const [held] = await change.read(ref);
+  if (!held || (caller && held.ownerId !== caller)) return null;
+  change.remove(ref);
+  return { uid: held.ownerId, chatId, id, text: tidyText(held.body), heldAt: held.createdAt };
+}
+
+export const sendMessage: Handler<"sendMessage"> = (services, { uid }, { held, ...input }) =>
+  commit(services, async (change) => {
+    const waiting = held ? await takeHeld(change, input.chatId, input.id, uid) : null;
+    return deliver(change, waiting ?? { ...input, uid });
+  });
 
 export function deliverHeld(services: Services, chatId: string, id: string): Promise<void> {
   return commit(services, async (change) => {
-    const ref = change.store.held(chatId).doc(id);
-    const [held] = await change.read(ref);
-    if (!held) return;
-    change.remove(ref);
-    await deliver(change, {
-      uid: held.ownerId,
-      chatId,
-      id,
-      text: tidyText(held.body),
-      heldAt: held.createdAt,
-    });
+    const waiting = await takeHeld(change, chatId, id);
+    if (waiting) await deliver(change, waiting);
   });
 }

@@ -1,10 +1,13 @@
+import type { ScreenLists } from "@porchlight/domain/calls/chat";
 import { SECOND_MS } from "@porchlight/domain/limits";
-import { keywordSchema } from "@porchlight/domain/safety/keyword";
+import { readableContactsOf } from "@porchlight/domain/message";
+import { Refusal } from "@porchlight/domain/refusal";
+import { type Keyword, keywordSchema } from "@porchlight/domain/safety/keyword";
 import { createScreen, type Screen, type Verdict } from "@porchlight/domain/safety/screen";
-import { isString } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import { warn } from "firebase-functions/logger";
 import { LRUCache } from "lru-cache";
+import type { Handler } from "../handler";
 import { collectionsOf } from "../store/collections";
 
 /** Holds what `load` gives for under a minute, so that an editor's change takes effect within one. */
@@ -20,32 +23,48 @@ function brieflyCached<Value extends object>(
   return (db, key) => cache.forceFetch(key, { context: db });
 }
 
-const currentScreen = brieflyCached(async (db): Promise<Screen> => {
+const currentKeywords = brieflyCached(async (db): Promise<{ keywords: Keyword[]; screen: Screen }> => {
   const { docs } = await collectionsOf(db).keywords.get();
-  return createScreen(
-    docs.flatMap((doc) => {
-      const keyword = keywordSchema.safeParse(doc.data());
-      if (!keyword.success)
-        warn("Skipped a malformed keyword", {
-          id: doc.id,
-          fields: keyword.error.issues.map(({ path }) => path.join(".")),
-        });
-      return keyword.data ?? [];
-    }),
-  );
+  const keywords = docs.flatMap((doc) => {
+    const keyword = keywordSchema.safeParse(doc.data());
+    if (!keyword.success)
+      warn("Skipped a malformed keyword", {
+        id: doc.id,
+        fields: keyword.error.issues.map(({ path }) => path.join(".")),
+      });
+    return keyword.data ?? [];
+  });
+  return { keywords, screen: createScreen(keywords) };
 });
 
-/** The numbers and addresses of a campus's Resources, which a helper must be able to pass on. */
 const readableContacts = brieflyCached(async (db, campusId): Promise<string[]> => {
-  const contacts = collectionsOf(db).resources.select("phone", "text", "url");
-  const lists = await Promise.all([campusId, null].map((id) => contacts.where("campusId", "==", id).get()));
-  return lists.flatMap(({ docs }) => docs.flatMap((doc) => Object.values(doc.data()).filter(isString)));
+  const { resources } = collectionsOf(db);
+  const lists = await Promise.all([campusId, null].map((id) => resources.where("campusId", "==", id).get()));
+  return lists.flatMap(({ docs }) => docs.flatMap((doc) => readableContactsOf(doc.data())));
 });
 
-export async function screenText(db: Firestore, campusId: string, text: string): Promise<Verdict> {
-  const [screen, readable] = await Promise.all([
-    currentScreen(db, "keywords"),
+async function listsFor(db: Firestore, campusId: string): Promise<ScreenLists & { screen: Screen }> {
+  const [terms, readable] = await Promise.all([
+    currentKeywords(db, "keywords"),
     readableContacts(db, campusId),
   ]);
+  return { ...terms, readable };
+}
+
+export async function screenText(db: Firestore, campusId: string, text: string): Promise<Verdict> {
+  const { screen, readable } = await listsFor(db, campusId);
   return screen(text, readable);
 }
+
+/** Called as a chat starts, so it also warms this function and its caches for the first message. */
+export const screenLists: Handler<"screenLists"> = async ({ db }, { uid }, { chatId }) => {
+  const sender = (await collectionsOf(db).senders(chatId).doc(uid).get()).data();
+  if (!sender) throw new Refusal("chat_over");
+  const { keywords, readable } = await listsFor(db, sender.campusId);
+  return { keywords, readable };
+};
+
+/** A check that cannot load its keywords is as good as down. */
+export const probeCheck: Handler<"probeCheck"> = async ({ db }) => {
+  await currentKeywords(db, "keywords");
+};

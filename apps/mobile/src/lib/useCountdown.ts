@@ -24,6 +24,11 @@ export function useHasPassed(deadline: number): boolean {
   return useSyncExternalStore(onTick, () => clock.now() >= deadline);
 }
 
+/** Until the server has told the time, the device's own clock stands in, and may be far off. */
+export function useClockKnown(): boolean {
+  return useSyncExternalStore(onTick, useClient().clock.isSet);
+}
+
 /** 108 is "1:48". */
 export function formatCountdown(seconds: number): string {
   return dayjs.duration(seconds, "seconds").format("m:ss");

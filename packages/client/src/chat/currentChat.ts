@@ -20,7 +20,11 @@ type Expected = { chatId: string; effect: Effect };
 export type CurrentChat = { chat: ChatView | null; summary: SummaryView | null };
 
 export function effectOn(chatId: string, calls: Expected[]): Effect {
-  return Object.assign({}, ...calls.filter((each) => each.chatId === chatId).map(({ effect }) => effect));
+  const effects = calls.filter((each) => each.chatId === chatId).map(({ effect }) => effect);
+  // The latest choice stands, but the first leaving.
+  return Object.assign({}, ...effects, {
+    leftAt: effects.find(({ leftAt }) => leftAt !== undefined)?.leftAt,
+  });
 }
 
 /**

@@ -1,9 +1,13 @@
 import { z } from "zod";
 import { ratingSchema } from "../activity";
+import type { Keyword } from "../safety/keyword";
 import { attemptIdSchema, documentIdSchema, tidyText } from "../text";
 import { SCREENED_AT_MOST, type Screened, takes } from "./contract";
 
 const inChat = z.object({ chatId: documentIdSchema });
+
+/** What a device needs, beside the built-in lists, to screen text as the server would. */
+export type ScreenLists = { keywords: Keyword[]; readable: string[] };
 
 /** These run in a function of their own, which an operator can keep warm. */
 export const sendCalls = {
@@ -11,10 +15,13 @@ export const sendCalls = {
     inChat.extend({
       id: attemptIdSchema,
       text: z.string().max(SCREENED_AT_MOST).overwrite(tidyText).min(1, "Write something first."),
+      /** It was held in an outage, so it has been paid for and has its place in the order. */
+      held: z.boolean().nullish(),
     }),
   ).gives<Screened>(),
   /** Answers if the check is up. */
   probeCheck: takes(z.object({})).gives(),
+  screenLists: takes(inChat).gives<ScreenLists>(),
 };
 
 export const chatCalls = {

@@ -5,6 +5,7 @@ import { Icon } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { CrisisButtons } from "@/features/crisis/CrisisButtons";
+import { CampusContacts } from "./CampusContacts";
 
 type Props = { title?: string; message?: string; footnote?: string };
 
@@ -25,7 +26,7 @@ export function SafetyCard({
         </Row>
         <Text color="muted">{message}</Text>
       </Column>
-      <CrisisButtons />
+      <Column gap="sm"><CrisisButtons /><CampusContacts /></Column>
       {footnote ? (
         <Text variant="caption" color="muted">
           {footnote}

@@ -2,10 +2,11 @@ import { limits, SECOND_MS } from "@porchlight/domain/limits";
 import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import type { ReactNode } from "react";
 import { Badge } from "@/components/Badge";
-import { formatCountdown, useSecondsLeft } from "@/lib/useCountdown";
+import { formatCountdown, useClockKnown, useSecondsLeft } from "@/lib/useCountdown";
 
 export function TimeLeft({ endsAt }: { endsAt: number }): ReactNode {
   const seconds = useSecondsLeft(endsAt);
+  if (!useClockKnown()) return <Badge aria-hidden label="–:––" icon={TimerIcon} />;
   const label = formatCountdown(seconds);
   return (
     <Badge

@@ -1,20 +1,19 @@
-import {
-  type CallFate,
-  type CallQueue,
-  type ChatCallName,
-  startCallQueue,
-} from "@porchlight/client/chat/callQueue";
+import type { CallFate, ChatCallName } from "@porchlight/client/chat/callQueue";
+import type { Effect } from "@porchlight/client/chat/currentChat";
+import type { ChatDevice } from "@porchlight/client/chat/device";
+import { type Messenger, startMessenger } from "@porchlight/client/chat/messenger";
 import { type ChatState, createChatStore } from "@porchlight/client/chat/state";
 import type { CallInput } from "@porchlight/domain/calls";
 import { Refusal } from "@porchlight/domain/refusal";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useStore } from "zustand";
+import { useSession } from "@/features/session/session";
 import { personalKey, readStored, writeStored } from "@/lib/storage";
 import type { Services } from "@/providers/services";
 
 const store = createChatStore();
-let running: { calls: CallQueue; now: () => number } | null = null;
+let running: { messenger: Messenger; now: () => number } | null = null;
 
 export function useChatState<Value>(pick: (state: ChatState) => Value): Value {
   return useStore(store, pick);
@@ -22,27 +21,44 @@ export function useChatState<Value>(pick: (state: ChatState) => Value): Value {
 
 /** Runs one account's messenger. Returns what stops it. */
 export function runMessenger({ client, crashReporter }: Services, uid: string): () => void {
-  const calls = startCallQueue(
-    {
-      client,
-      uid,
-      store,
-      device: {
-        read: (name, schema) => readStored(personalKey(uid, name), schema),
-        write: (name, value) => writeStored(personalKey(uid, name), value),
-        network: onlineManager,
-        newId: randomUUID,
-        report: (error) => crashReporter.report(error),
-      },
-    },
-    async () => {},
-  );
-  running = { calls, now: client.clock.now };
-  return () => {
-    calls.stop();
-    running = null;
-    store.setState(store.getInitialState());
+  const device: ChatDevice = {
+    read: (name, schema) => readStored(personalKey(uid, name), schema),
+    write: (name, value) => writeStored(personalKey(uid, name), value),
+    network: onlineManager,
+    newId: randomUUID,
+    report: (error) => crashReporter.report(error),
   };
+  const started = startMessenger(client, uid, device, store);
+  running = { messenger: started, now: client.clock.now };
+
+  function follow(): void {
+    const session = useSession.getState();
+    if (session.uid === uid && session.activity) started.follow(session.activity);
+  }
+  follow();
+  const unsubscribe = useSession.subscribe(follow);
+  return () => {
+    unsubscribe();
+    started.stop();
+    running = null;
+  };
+}
+
+/** For event handlers. What there is to show comes from `useChatState`. */
+export function messenger(): Messenger {
+  if (!running) throw new Refusal("signed_out");
+  return running.messenger;
+}
+
+/** Makes a call whose effect shows at once. Only a chat that is long gone refuses one, which needs no telling. */
+export function queueQuietly<Name extends ChatCallName>(
+  name: Name,
+  input: CallInput<Name>,
+  effect: Effect,
+): void {
+  messenger()
+    .queue(name, input, effect)
+    .catch(() => {});
 }
 
 /**
@@ -54,9 +70,8 @@ export async function reportAndLeave<Name extends ChatCallName>(
   input: CallInput<Name>,
   { blocked }: { blocked: boolean },
 ): Promise<CallFate> {
-  if (!running) throw new Refusal("signed_out");
-  return running.calls.add(name, input, {
-    leftAt: running.now(),
+  return messenger().queue(name, input, {
+    leftAt: running?.now(),
     reported: true,
     ...(blocked && { blocked }),
   });

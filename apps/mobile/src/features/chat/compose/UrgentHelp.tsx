@@ -1,0 +1,19 @@
+import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
+import { type ReactNode, useState } from "react";
+import { IconAction } from "@/components/IconAction";
+import { CrisisSheet } from "@/features/crisis/CrisisSheet";
+
+export function UrgentHelp(): ReactNode {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconAction
+        icon={LifebuoyIcon}
+        label="Get help right now"
+        color="alarm"
+        onPress={() => setOpen(true)}
+      />
+      <CrisisSheet open={open} onClose={() => setOpen(false)} />
+    </>
+  );
+}
