@@ -95,7 +95,6 @@ export function startMessenger(client: Client, uid: string, device: ChatDevice, 
     }
     const timeUp = chat && (clock.isSet() ? clock.now() >= chat.endsAt + OVERTIME_MS : presence?.shutOut());
     set({
-      
       timeUpId: timeUp ? chat.id : null,
       openId: chat && !timeUp ? chat.id : null,
     });

@@ -89,8 +89,9 @@ export function openPresence({ client, get, set }: ChatContext, seated: Seated, 
 
   function lastLineAt(seat: string): number {
     return (
-      get().lines?.findLast(({ senderId, delivery }) => senderId === seat && delivery !== "withheld")
-        ?.createdAt ?? 0
+      get()
+        .lines?.filter(({ senderId, delivery }) => senderId === seat && delivery !== "withheld")
+        .at(-1)?.createdAt ?? 0
     );
   }
 

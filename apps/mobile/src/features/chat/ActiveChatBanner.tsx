@@ -11,7 +11,9 @@ import { useCurrentChat } from "./useCurrentChat";
 /** The way back to a chat in progress, or to the summary of one that has just ended. Otherwise nothing. */
 export function ActiveChatBanner(): ReactNode {
   const { chat, summary } = useCurrentChat();
-  const lastSender = useChatState((state) => state.lines?.findLast(({ kind }) => kind === "text")?.senderId);
+  const lastSender = useChatState(
+    (state) => state.lines?.filter(({ kind }) => kind === "text").at(-1)?.senderId,
+  );
   const peer = (chat ?? summary)?.peer;
   if (!peer) return null;
   return (

@@ -12,6 +12,12 @@ export function CampusContacts(): ReactNode {
     .sort((a, b) => Number(b.pinned) - Number(a.pinned))
     .slice(0, AT_MOST)
     .map(({ id, name, phone }) => (
-      <ContactButton key={id} contact={{ kind: "call", number: phone ?? "" }} label={`Call ${name}`} variant="second" compact />
+      <ContactButton
+        key={id}
+        contact={{ kind: "call", number: phone ?? "" }}
+        label={`Call ${name}`}
+        variant="second"
+        compact
+      />
     ));
 }

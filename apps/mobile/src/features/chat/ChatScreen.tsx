@@ -19,7 +19,9 @@ export function ChatScreen(): ReactNode {
     );
   return (
     <Screen title="Chat" scroll={false}>
-      {loaded ? <Leave to={summary ? "/summary" : next} /> : <Opening />}
+      {!loaded && <Opening />}
+      {/* With a summary, ActivityGuide is already on its way there. */}
+      {loaded && !summary && <Leave to={next} />}
     </Screen>
   );
 }

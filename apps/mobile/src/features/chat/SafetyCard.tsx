@@ -26,7 +26,10 @@ export function SafetyCard({
         </Row>
         <Text color="muted">{message}</Text>
       </Column>
-      <Column gap="sm"><CrisisButtons /><CampusContacts /></Column>
+      <Column gap="sm">
+        <CrisisButtons />
+        <CampusContacts />
+      </Column>
       {footnote ? (
         <Text variant="caption" color="muted">
           {footnote}

@@ -10,7 +10,6 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { HelperWrapUp } from "@/features/profile/HelperWrapUp";
 import { useOnline } from "@/lib/useOnline";
 import { Leave } from "../Leave";
 import { queueQuietly } from "../messenger";
@@ -61,7 +60,6 @@ function EndedChat({ summary }: { summary: SummaryView }): ReactNode {
       </Column>
       {cardShown && <SafetyCard title="Help is still here" />}
       <RatingChoice summary={summary} />
-      {summary.side === "helper" && <HelperWrapUp summary={{ ...summary, cardShown }} />}
       <LastMessages summary={summary} entries={entries} />
       <Column>
         <ListGroup>
@@ -78,7 +76,8 @@ export function SummaryScreen(): ReactNode {
   if (summary) return <EndedChat key={summary.id} summary={summary} />;
   return (
     <Screen title="Chat summary" scroll={false}>
-      {loaded ? <Leave to={chat ? "/chat" : "/"} /> : <Opening />}
+      {!loaded && <Opening />}
+      {loaded && !chat && <Leave to="/" />}
     </Screen>
   );
 }

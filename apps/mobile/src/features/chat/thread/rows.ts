@@ -22,9 +22,9 @@ function areJoined(upper: Entry | undefined, lower: Entry | undefined): boolean 
 }
 
 export function rowsOf(entries: Entry[]): ThreadRow[] {
-  const delivered = entries.findLast(
-    (entry) => entry.kind === "text" && entry.mine && entry.status === "delivered",
-  );
+  const delivered = [...entries]
+    .reverse()
+    .find((entry) => entry.kind === "text" && entry.mine && entry.status === "delivered");
   return entries.map((entry, at) => ({
     entry,
     joinsAbove: areJoined(entries[at - 1], entry),

@@ -17,7 +17,7 @@ type Stop = {
 
 /** Screens that have nothing left to show once the next one is due. */
 const leadsUpTo: Record<Stop["href"], string[]> = {
-  "/chat": ["/request", "/waiting", "/offer"],
+  "/chat": ["/request", "/waiting", "/offer", "/summary"],
   "/summary": ["/chat"],
   "/offer": [],
   "/waiting": [],
@@ -33,7 +33,7 @@ export function nextStop(scene: Scene, visited: ReadonlySet<string>): Stop | nul
     if (leadsUpTo[href].includes(path)) return { href, key, how: "replace" };
     if (visited.has(key)) return null;
     if (path === href) return { href, key, how: "stay" };
-    return { href, key, how: path === "/summary" ? "replace" : "push" };
+    return { href, key, how: "push" };
   }
 
   if (path === "/report") return null;
