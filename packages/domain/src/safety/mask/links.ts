@@ -24,6 +24,8 @@ const spelledEmail = new RegExp(
       String.raw`(?: ?[[(]at[\])] ?| @ |@ ?)[\w.-]{1,64}(?:${dot}|\.)${ending}`,
       String.raw` at [\w.-]{1,64}${dot}${ending}`,
       String.raw` (?:at |@)${provider}\.com\b`,
+      // linkifyjs wants an ending that it knows, which a mistyped address lacks.
+      String.raw`@(?:[a-z][a-z\d-]{0,62}\.){1,5}[a-z]{2,24}\b`,
       String.raw`@${provider}\b`,
     ].join("|") +
     ")",
