@@ -8,6 +8,7 @@ import { onTaskDispatched } from "firebase-functions/tasks";
 import { settleDue } from "../src/deadlines/settleDue";
 import { createFunctions, runInBackground } from "../src/functions";
 import type { Services } from "../src/services";
+import { createRelayPush } from "./push/relayPush";
 import { createQueueScheduler } from "./queueScheduler";
 
 const region = defineString("REGION", { description: "Where the functions run, such as us-central1." });
@@ -16,13 +17,28 @@ const warmSenders = defineInt("WARM_SENDERS", {
   default: 0,
 });
 const mailboxSecret = defineSecret("MAILBOX_SECRET");
+const relayUrl = defineString("PUSH_RELAY_URL", {
+  description: "The HTTPS address of your push relay. Left empty, offers reach open apps only.",
+  default: "",
+});
+const relaySecret = defineSecret("PUSH_RELAY_SECRET");
+const appId = defineString("APP_ID", {
+  description: "The app's APP_ID, which Apple needs in each push.",
+  default: "",
+});
 
 initializeApp();
 
 const services: Services = {
   db: getFirestore(),
   auth: getAuth(),
-  push: { send: async () => {}, reachesClosedApps: false },
+  push: createRelayPush(
+    () => services,
+    () =>
+      relayUrl.value().trim()
+        ? { url: relayUrl.value(), secret: relaySecret.value(), iosBundleId: appId.value() }
+        : null,
+  ),
   // Outside us-central1 a queue is found only by its full name.
   scheduler: createQueueScheduler(() =>
     getFunctions().taskQueue(`locations/${region.value()}/functions/settleOnTime`),
@@ -35,7 +51,7 @@ const services: Services = {
   },
 };
 
-const options = { region, secrets: [mailboxSecret] };
+const options = { region, secrets: [mailboxSecret, relaySecret] };
 
 export const { api, sendMessage, screenHeldMessage, followPreferences } = createFunctions(services, {
   ...options,

@@ -11,6 +11,7 @@ import { App } from "@/App";
 import type { Services } from "@/providers/services";
 import { createCrashReporter } from "./crashReports/crashReporter";
 import { persistence } from "./persistence";
+import { createDevicePush } from "./push/devicePush";
 import { parseSettings } from "./settings";
 
 const settings = parseSettings(Constants.expoConfig?.extra?.settings);
@@ -27,12 +28,7 @@ const services: Services = {
     db: getFirestore(firebase),
     functions: getFunctions(firebase, settings.FUNCTIONS_REGION),
   }),
-  push: {
-    permission: async () => "unsupported",
-    register: async () => ({ permission: "unsupported", device: null }),
-    onMatchOffer: () => () => {},
-    onTap: () => () => {},
-  },
+  push: createDevicePush(),
   crashReporter: createCrashReporter(settings.SENTRY_DSN, version),
   config: { signInUrl: `${settings.WEB_URL}/sign-in`, version },
 };
