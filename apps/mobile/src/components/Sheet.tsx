@@ -1,3 +1,4 @@
+import { useIsFocused } from "expo-router";
 import type { ReactNode } from "react";
 import { Modal, Platform, ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -26,7 +27,9 @@ export function Sheet({ open, onClose, title, children, footer }: Props): ReactN
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const floating = useWindowDimensions().width > sizes.column;
-  if (!open) return null;
+  // A modal would stay above a screen that opens over its own, such as a match offer.
+  const focused = useIsFocused();
+  if (!open || !focused) return null;
   return (
     <Modal
       transparent
