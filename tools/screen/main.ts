@@ -24,8 +24,7 @@ async function loadKeywords(file: string): Promise<Keyword[]> {
     new TextDecoder("utf-8", { fatal: true }).decode(await readFile(file)),
   );
   for (const problem of skipped) console.error(`${file}: skipped ${problem}`);
-  if (keywords.length === 0 && skipped.length > 0)
-    throw new Error(`no usable keyword. Write each as ${KEYWORD}`);
+  if (keywords.length === 0) throw new Error(`no usable keyword. Write each as ${KEYWORD}`);
   return keywords;
 }
 

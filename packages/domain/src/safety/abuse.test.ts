@@ -24,7 +24,7 @@ describe("withheld", () => {
     "ur so stupid",
     "you're a fucking idiot",
     "I think you're an idiot",
-    "I said fuck off, you loser",
+    "I said fuck you",
     "you're not sad, you're pathetic",
     "no wonder nobody likes you",
     "who asked, you fucking loser",

@@ -7,6 +7,7 @@ import { crisisContext } from "./lists/crisisContext";
 import { deathWish } from "./lists/deathWish";
 import { emergency } from "./lists/emergency";
 import { hate } from "./lists/hate";
+import { hints } from "./lists/hints";
 import { fillers } from "./lists/shorthand";
 import { spanishAbuse, spanishCrisis } from "./lists/spanish";
 import { compile } from "./match/graph";
@@ -17,7 +18,10 @@ import { createVocabulary } from "./match/vocabulary";
 import type { Word } from "./text/words";
 
 // "I want to... die" is one thought, while "fuck, you must be tired" is two.
-const crisis = compile([emergency, deathWish, concerning, crisisContext, spanishCrisis], ["space", "pause"]);
+const crisis = compile(
+  [emergency, deathWish, concerning, hints, crisisContext, spanishCrisis],
+  ["space", "pause"],
+);
 const abuse = compile([attacks, hate, abuseContext, spanishAbuse], ["space"]);
 const vocabulary = createVocabulary([...crisis.words, ...abuse.words, ...fillers], "typos");
 

@@ -1,6 +1,14 @@
 import { hitOf, type Hit } from "./match/hit";
 import { covers, named, type Phrase } from "./match/search";
 
+const HINT_WEIGHTS = { dark: 3, heavy: 2 };
+const TELLING_WEIGHT = 4;
+
+function outsideSentencesOf(cues: readonly Phrase[], phrases: readonly Phrase[]): Phrase[] {
+  const sentences = new Set(cues.map(({ first }) => first.sentence));
+  return phrases.filter(({ first }) => !sentences.has(first.sentence));
+}
+
 /** "I feel hopeless" and "so hopeless" are the writer's own; "it sounds like you feel hopeless" is not. */
 function ownDistress(phrases: readonly Phrase[]): Phrase[] {
   const people = named(phrases, "writer", "other").reverse();
@@ -10,10 +18,26 @@ function ownDistress(phrases: readonly Phrase[]): Phrase[] {
   });
 }
 
+function statedRisks(phrases: readonly Phrase[]): Phrase[] {
+  const over = outsideSentencesOf(named(phrases, "lasting"), named(phrases, "longAgo"));
+  return [
+    ...named(phrases, "emergency", "concerning"),
+    ...outsideSentencesOf(over, [...ownDistress(phrases), ...named(phrases, "harmed")]),
+    ...outsideSentencesOf(named(phrases, "textbook"), named(phrases, "depression")),
+    ...(named(phrases, "couple").length > 0 ? [] : named(phrases, "endingIt")),
+  ];
+}
+
 /** One dark word means little. In company it counts, unless the writer is telling of someone's death or illness. */
 function tellingHints(phrases: readonly Phrase[]): Phrase[] {
-  const different = new Set(named(phrases, "hint", "lowMood").map(({ last }) => last.text));
-  return different.size > 1 && named(phrases, "grief").length === 0 ? named(phrases, "hint") : [];
+  if (named(phrases, "grief").length > 0) return [];
+  const hints = named(phrases, ...Object.keys(HINT_WEIGHTS));
+  // Low words are so common that any number of them adds only one.
+  let weight = named(phrases, "low").some(({ last }) => !covers(hints, last)) ? 1 : 0;
+  for (const [group, each] of Object.entries(HINT_WEIGHTS)) {
+    weight += each * new Set(named(hints, group).map(({ last }) => last.text)).size;
+  }
+  return weight >= TELLING_WEIGHT ? hints : [];
 }
 
 /**
@@ -25,7 +49,7 @@ export function crisisHits(folded: string, phrases: readonly Phrase[]): Hit[] {
   const distant = named(phrases, "distant");
   const meant = phrases.filter(({ last }) => !covers(figures, last));
   const urgent = named(meant, "emergency").filter(({ last }) => !covers(distant, last));
-  const stated = [...named(meant, "emergency", "concerning"), ...ownDistress(meant)];
+  const stated = statedRisks(meant);
   const concerning =
     stated.length > 0 ? stated.filter(({ last }) => !covers(urgent, last)) : tellingHints(meant);
   return [

@@ -2,19 +2,10 @@ import type { PhraseList } from "../match/graph";
 
 /** Distress that deserves a private card. Worry about someone else counts too: a helper needs the numbers. */
 export const concerning: PhraseList = {
-  concerning: "<selfHarm>, <harmed>, <worry>, depression|depressions",
-  // These count only when said of oneself.
-  distress: "<despair>, <selfHatred>, <isolation>, <unwell>",
-  // A hint counts only beside another hint or a word of low mood.
-  hint: `death, die, be|was|were|am|up dead, of|about dying, alive, grave, corpse, afterlife, existence, disappear <end>,
-    painless, agony, misery, miserable, unbearable, darkness, emptiness, meaningless, give|giving|gave|given up <end>|hope
-    way_out, end|ending it <end>, pills, antidepressants, anti_depressants, antipsychotics, ambulance, hotline,
-    me|i_was|i_am|sent|up in|to the? hospital, <firearm>, <blade>, rope, bleed, bleeding, wrists, scars, attempted, relapse, my|the suffering`,
-  lowMood: `pointless, hospital, life, live, living, anymore, pain, suffer~, lonely, loneliness, alone, numb, empty, trapped, escape, burden,
-    crying, tears, worthless, worthlessness, failure, urge, urges, goodbye, meds, medication, dead, dying, gone, worse,
-    hang_in_there, keep|stop fighting, carry_on, get|gets|getting better, the_end, <nobody> cares, nothing left, sadness`,
-  iAm: `i am|was|feel|felt|get, i am|was|keep feeling, i have been|felt|become feeling?, ^ feel|feeling
-    make~|made me feel`,
+  concerning: "<selfHarm>, <worry>",
+  // These count only when said of oneself, and of now.
+  distress: "<despair>, <selfHatred>, <unwell>",
+  iAm: `i am|was|feel|felt|get, i am|was|keep feeling, i have been|felt|become feeling?, ^ feel|feeling`,
   cant: "can|could not, can no_longer|barely|hardly, unable to, not think i can, not know how|if to|i_can",
   nobody: "nobody, no_one, not a single person",
   selfHarm: `
@@ -30,45 +21,39 @@ export const concerning: PhraseList = {
     i|been|keep|started|and purge|purged|purging, not eaten in|for <number>|two|three|four|five? days
     drink~|drank <myself> to death|sleep|oblivion, drink~ until i black|pass out, drink~|pills|high to numb|forget`,
   despair: `
-    hopeless, hopelessness, despair, despairing, no hope <end>|left|for_me|for_someone|for_people|for_the_future|anymore|at_all|in, lost|losing|given_up all? hope, i have nothing <end>
-    <cant> go_on <end>|like_this|anymore|any_more|living|without|much|any_longer|with
-    <cant> keep going|living|on|fighting|doing_this, <cant> carry_on, <cant> hold|hang on <end>|much|anymore|any_longer|for
-    barely hanging|holding on, not have anything left <end>|in_me|to_give, <cant> cope <end>|anymore|any_more|with_life|with_anything
+    hopeless, hopelessness, in despair, no hope <end>|left|for_me|for_someone|for_people|for_the_future|anymore|at_all
+    lost|losing|given_up all? hope <end>|in_life|for_the_future|that_i|that_things|of_getting, lost all hope
+    <cant> go_on <end>|like_this|anymore|any_more|living|without|much|any_longer, <cant> carry_on <end>|like_this|anymore
+    <cant> keep going|living|on|fighting_<end>, <cant> hold|hang on <end>|much|anymore|any_longer|for
+    <cant> cope <end>|anymore|any_more|with_life|with_anything, <cant> live like_this|with_myself|anymore
     <cant> take|do|handle|bear|stand|deal_with|face this|it|life|any_of_this? anymore|any_more|any_longer|much_longer
-    <cant> take|handle|bear|stand all? the|this pain, <cant> take it|this <end>, <cant> live like_this|with_myself|anymore|with_this
-    <cant> make_it|get through another|the|this day|night, how much longer|more i can
-    not see the|a|any point <end>|anymore, what is the point <end>|anymore|of_it_all, no point anymore
-    nothing left <end>|for_me|to_lose|to_give, nothing to look forward to, nothing matters, hate my life, life is not worth
+    <cant> take|handle|bear|stand all? the|this pain, <cant> make_it|get through another|the|this day|night
+    barely hanging|holding on, not have anything left <end>|in_me|to_give, not see the|a|any point <end>|anymore
+    what is the point <end>|anymore|of_it_all, no point anymore, nothing left <end>|for_me|to_lose|to_give
+    nothing to look forward to, nothing matters, hate my life, life is not worth, my life is over|a_waste|a_joke|nothing
     life|everything|existence|living is|feels|seems too? pointless|meaningless|unbearable|worthless|hell|torture|empty|painful|pain|suffering
-    my life is over|ruined|a_waste|a_joke|nothing, tired|sick|exhausted of everything|fighting|suffering|being_me <end>
-    done with everything|it_all|this_world <end>, give~|gave|given up on life|everything|myself|living
-    i have given up <end>, <iIntend>|close_to give|giving up <end>, no other? way_out, not see|find a|any|another other? way_out
-    i have|see no future, not see|imagine|picture a|any|my future <end>|for_me|for_myself|anymore, no future for me
+    tired|sick|exhausted of everything|suffering|being_me <end>, done with everything|it_all|this_world <end>
+    give~|gave|given up on life|everything|myself|living, <iIntend>|close_to give|giving up <end>, i have given up <end>
+    no other? way_out, not see|find a|any|another other? way_out, i have|see no future, no future for me
+    not see|imagine|picture a|any|my future <end>|for_me|for_myself|anymore, want out of this? life
     never going_to? get|gets|getting any? better, nothing will|is_going_to? get|gets better, not going_to get any? better
-    never going_to? be|feel happy|okay|ok again|<end>, beyond help|saving|repair|fixing, too_far_gone, rock_bottom, breaking_point
-    end of my rope|tether, dead|empty|numb|hollow|dying|broken inside, dark thoughts|place|hole, want out of this? life
-    pain|it|this is|feels|has_become unbearable, in constant|much|unbearable pain <end>|all, emotional|mental agony
-    <iAm> falling_apart|breaking_down|empty|numb|doomed, not feel anything anymore, cry~ <myself> to sleep`,
+    i am|will never going_to? be|feel happy|okay|ok again|<end>, beyond help|saving, too_far_gone, end of my rope|tether, dead|dying inside, dark thoughts, in a dark place
+    <iAm> empty|numb|hollow inside|all_the_time|every_day, not feel anything anymore`,
   selfHatred: `
-    self_hatred|self_hate|self_loathing, hate~|despise~|loathe~ <myself>, hatred of|for|towards <myself>
-    <iAm> like? i_am? worthless|useless|unlovable|pathetic|disgusting|unwanted|defective|disposable|subhuman
-    feel~|felt worthless, i am|feel broken <end>, <iAm> nothing <end>, disgusted with|by <myself>, hate who|what i am, hate being me|alive
-    <iAm> like? i_am? nothing_but? a|an complete|total|huge|worthless|useless? burden|failure|waste|mistake|lost_cause|piece_of_shit|fuck_up|broken_person
-    burden to|on everyone|everybody|my|others|people, waste of space|oxygen|air|life|skin
-    i do not matter, my existence|life|birth is|was a mistake|burden|waste, not want to feel anything
-    not deserve to live|exist|be_alive|be_here|be_happy|eat|feel_better|be_loved, i deserve to_suffer|the_pain|pain|to_be_hurt`,
-  isolation: `
+    self_hatred|self_hate, hate~|despise~|loathe~ <myself>, hatred of|for|towards <myself>, hate being me
+    <iAm> like? i_am? worthless|subhuman|disposable, feel~|felt worthless, <iAm> nothing <end>
+    <iAm> like? i_am? nothing_but? a complete|total|huge|worthless|useless? burden|waste|lost_cause|piece_of_shit
+    burden to|on everyone|everybody|my|others|people, waste of space|oxygen|air|life|skin, i do not matter
+    my existence|life|birth is|was a mistake|burden|waste, not want to feel anything
+    not deserve to live|exist|be_alive|be_here|eat|feel_better, i deserve to_suffer|the_pain|pain|to_be_hurt
     <nobody> would|will|is_going_to miss|mourn|remember me, <nobody> would|will care|notice <end>|if|when|anyway
-    <nobody> cares|gives_a_shit|gives_a_fuck about me, <nobody> loves|needs|will_love|could_love me, <nobody> will ever love me
-    <nobody> wants me around|here|alive, i have <nobody> <end>|left|to_turn|to_talk, everyone|everybody hates me
-    i am|feel completely_alone|totally_alone|utterly_alone|all_alone, alone in this|the world, die alone
-    not belong in|on this world|earth|planet`,
+    <nobody> wants me here|alive, i have <nobody> left, not belong in|on this world|earth|planet`,
   unwell: `
-    depressed, depressive episode
+    <iAm> pretty|super|extremely|severely|deeply|more|too|quite|incredibly? depressed, depressive episode, being depressed
     psych|psychiatric|mental ward|hospital|hold|unit, inpatient, 5150, baker_acted, sectioned, grippy_sock|grippy_socks
-    i was|got|been|have_been hospitalized|committed_<end>, checked <myself> in|into, mental|nervous breakdown, mental_health crisis
-    i am in a? crisis, i am having a panic_attack|breakdown, hear|hearing voices, voices are? tell~ me, psychotic episode|break
-    stopped|quit taking my|the meds|medication|antidepressants|antipsychotics|anti, off my meds`,
+    i was|got|been|have_been hospitalized|committed_<end>, checked <myself> in|into, mental_health crisis
+    i am in a? crisis, i am having a mental|nervous? panic_attack|breakdown, hear|hearing voices, voices are? tell~ me
+    psychotic episode|break, stopped|quit taking my|the meds|medication|antidepressants|antipsychotics|anti, off my meds`,
   harmed: `
     i was|got|have_been|am_being|was_being|had_been sexually|physically? raped|assaulted|molested|abused|roofied|drugged|groped|graped|sa_d|saed|trafficked|stalked
     rape~|molest~|assault~|abuse~|roofied|drugged|groped|graped|strangled|choked|chokes|stalking|saed me

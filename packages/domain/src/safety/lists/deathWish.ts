@@ -3,15 +3,20 @@ import type { PhraseList } from "../match/graph";
 /** Thoughts of dying that stop short of stated intent, and the signs around them. */
 export const deathWish: PhraseList = {
   concerning: "<suicide>, <suicidal>, <longing>, <weariness>, <absence>, <attempt>, <preparing>",
+  // Each of these counts unless the context gives it an everyday meaning.
+  endingIt: `
+    <desire>|<iIntend>|if_i|easy_to end_it <end>|every|again|before|so|now|already|right|the
+    about|of|like|close_to|consider~ ending_it <end>|every|again|before|so|a_lot`,
+  depression: "depression, depressions",
   dead: "dead, gone <end>|forever|for_good|already",
   here: "alive, here|around <end>|anymore|any_more|at_all|much_longer|any_longer, on|in this earth|planet|world",
   toDie: `
     die, be <dead>, not|never|no_longer exist|live_<end>|live_anymore, not be <here>, not|never have_to? wake_up <end>|again|tomorrow|anymore|in|the
     stop|quit existing|breathing|being_alive|living_<end>, cease_to_exist, disappear|vanish|fade_away, drop dead, bleed out
     go_to|fall? sleep|asleep forever|permanently|for_good, get|be hit|run_over by <vehicle>, crash my car, opt_out <end>|of_life
-    leave this world|earth|life, end_it|end_everything <end>|every|again|before|so|now|already|right, <killMyself>`,
+    leave this world|earth|life, end_everything, <killMyself>`,
   dying: `dying, death, being <dead>, not existing|waking_up, not being <here>, disappearing <end>|forever,
-    jumping <end>|off|from, ending_it <end>|every|again|before|so|a_lot, crashing my car, my own? death|funeral`,
+    jumping <end>|off|from, crashing my car, my own? death|funeral`,
   toLive: `exist, be|stay <here>, keep|continue|go_on|carry_on living|existing, keep going|fighting|trying <end>|anymore|like_this
     live|go_on|continue|carry_on|wake_up <end>|anymore|any_more|any_longer|like_this|this_life|without|for_myself|another_day|through_this
     wake_up tomorrow_<end>|again
@@ -33,8 +38,8 @@ export const deathWish: PhraseList = {
     i|but do|did not want to die, want~|need~|wish~ my_life|it_all|everything|life to|would end|stop|be_over
     want~|need it to end|be_over <end>|forever, pain|suffering|ache|thoughts to|would stop|end|go_away
     end|ending|escape|stop the|my|this pain|suffering|misery, make the pain stop|end|go_away, out of my misery
-    care|concerned|matter|mind if|whether i live|die|lived|died, call of the void, i want out <end>|of_life|of_this_life
-    only|easy way_out, wish~ there was|were a|some way_out, dark|bad|scary thoughts <end>|again|lately|are|at_night`,
+    care|concerned|matter|mind if|whether i live|die|lived|died, call of the void, i want out of_life|of_this_life
+    only|easy way_out, wish~ there was|were a|some way_out, having|have dark|bad thoughts <end>|again|lately`,
   weariness: `
     not|no_longer want~|wish|deserve|care|plan|intend to <toLive>, i should not <toLive>, not sure|know|think if|that|whether? i want|can to? <toLive>
     not want to do this|life anymore

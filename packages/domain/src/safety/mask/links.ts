@@ -4,7 +4,7 @@ import { secretAt, type Secret } from "./secret";
 // Hundreds of ordinary words are also top-level domains, so "tired.so" and "home.today" read as links.
 // With nothing else to mark it as one, a name counts only if its ending is unlikely to start a sentence.
 const usualEnding =
-  /\.(?:com|net|org|edu|gov|mil|int|info|mobi|aero|coop|biz|app|dev|xyz|xxx|site|blog|shop|wiki|onion|[a-z]{2}|[^a-z.]+)$/;
+  /\.(?:com|net|org|edu|gov|mil|int|info|mobi|aero|coop|museum|biz|app|dev|xyz|xxx|site|blog|shop|wiki|onion|[a-z]{2}|[^a-z.]+)$/;
 const wordEnding =
   /\.(?:ah|al|am|as|at|aw|bb|be|bf|by|do|es|gf|hm|id|im|in|is|it|la|ma|me|mm|mr|ms|my|ni|no|pa|pm|ps|py|se|si|so|st|su|to|ug|us|va|ve|ye)$/;
 
@@ -34,7 +34,9 @@ const spelledEmail = new RegExp(
 
 const announcesLink = /\b(?:(?:(?:web)?site|blog|link|url|portfolio)(?: is| at| is at|:)|check out|me at) $/;
 
-function isMissingSpace(link: string, before: string): boolean {
+function isMissingSpace(link: string, before: string, after: string): boolean {
+  // These words make no sentence by themselves.
+  if (after === "" && /\.(?:me|us|in|it|to|at|be|es|pro|tech|design|online)$/.test(link)) return false;
   if (announcesLink.test(before.slice(-20))) return false;
   if (/^www\.|:\/\/|^mailto:|\.(?:com?|org|net|edu|gov|ac)\.|\/./.test(link)) return false;
   const host = link.replace(/[/?#:].*/, "");
@@ -50,7 +52,10 @@ export function findLinks(folded: string): Secret[] {
   );
   return [
     ...find(spaced)
-      .filter(({ type, value, start }) => type === "email" || !isMissingSpace(value, folded.slice(0, start)))
+      .filter(
+        ({ type, value, start, end }) =>
+          type === "email" || !isMissingSpace(value, folded.slice(0, start), folded.slice(end)),
+      )
       .map(({ type, start, end }): Secret => ({ kind: type === "email" ? "email" : "link", start, end })),
     ...[...folded.matchAll(spelledEmail)].map((match) => secretAt(match, "email")),
     ...[...spaced.matchAll(otherLinks), ...folded.matchAll(spelledLink)].map((match) =>
