@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { get } from "node:http";
 import { text } from "node:stream/consumers";
 import { execaNode } from "execa";
-import { urlOf } from "./addresses";
+import { LOOPBACK, urlOf } from "./addresses";
 import { sampleAccounts, sampleCampuses } from "./samples";
 import { bundleDevApp } from "./stack/expo";
 import { opensPort } from "./stack/prerequisites";
@@ -48,12 +48,16 @@ async function run(): Promise<void> {
     stdout: "inherit",
     stderr: "inherit",
   } as const;
-  const metro = bundleDevApp(["start", "--localhost", `--port=${addresses.ports.app}`], untilStopped);
+  const reach = addresses.host === LOOPBACK ? "--localhost" : "--lan";
+  const metro = bundleDevApp(["start", reach, `--port=${addresses.ports.app}`], {
+    ...untilStopped,
+    env: { REACT_NATIVE_PACKAGER_HOSTNAME: addresses.host },
+  });
   try {
     const seeding = await execaNode(fromRoot("dev/seed/seed.ts"), untilStopped);
     if (stopping.signal.aborted) return;
     if (seeding.failed) console.error("Some sample data could not be loaded: see above.");
-    if (await opensPort(metro, addresses.ports.app)) {
+    if (await opensPort(metro, addresses.host, addresses.ports.app)) {
       await warmUp(urlOf(addresses, "app"));
       console.log(welcome(urlOf(addresses, "app")));
     }

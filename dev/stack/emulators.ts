@@ -48,7 +48,7 @@ export async function startEmulators(
     await rm(scratch, { recursive: true, force: true });
   });
 
-  if (!(await opensPort(ended, addresses.ports.standIns))) {
+  if (!(await opensPort(ended, addresses.host, addresses.ports.standIns))) {
     throw new SetupError(`The Firebase emulators did not start: see ${logFile}`);
   }
   return {

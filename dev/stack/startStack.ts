@@ -1,8 +1,17 @@
 import { mkdir, rm } from "node:fs/promises";
+import { type Addresses, firebaseOptions, urlOf } from "../addresses";
 import { bundleServer } from "./bundleServer";
 import { type Running, startEmulators } from "./emulators";
 import { checkPrerequisites } from "./prerequisites";
 import { addressesOf, fromRoot, type StackKind } from "./settings";
+
+/** A function's first call starts its process, which on a busy machine takes long enough to look like an outage. */
+async function warmFunctions(addresses: Addresses): Promise<void> {
+  const base = `${urlOf(addresses, "functions")}/${firebaseOptions.projectId}/us-central1`;
+  await Promise.allSettled(
+    ["api", "sendMessage"].map((name) => fetch(`${base}/${name}`, { method: "OPTIONS" })),
+  );
+}
 
 /**
  * Starts the emulators with the real rules and functions, and the stand-ins for push and the scheduler.
@@ -25,6 +34,7 @@ export async function startStack(kind: StackKind): Promise<Running> {
       kind === "dev" ? fromRoot(".data", name) : undefined,
     );
     void emulators.ended.then(stopBundling);
+    await warmFunctions(addresses);
     return emulators;
   } catch (error) {
     await stopBundling();

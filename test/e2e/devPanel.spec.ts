@@ -48,6 +48,7 @@ test("the practice peer plays either side of a chat, and time can be skipped", a
   const press = (name) => page.getByRole("button", { name }).click();
 
   await press("Have it help me");
+  await expect(page.getByText("Its light is on")).toBeVisible();
   await student.call("requestChat", { attemptId: crypto.randomUUID(), topicId: "sleep" });
   const chat = await student.until(({ activity }) => activity.chat);
   expect(chat).toMatchObject({ side: "seeker", peer: { username: "PracticePeer" } });
@@ -66,7 +67,8 @@ test("the practice peer plays either side of a chat, and time can be skipped", a
 
   await press("Have it ask for help");
   await student.call("setAvailability", { available: true });
-  await press("Accept");
+  const offer = await student.until(({ activity }) => activity.offer);
+  await student.call("answerOffer", { requestId: offer.id, accept: true });
   await student.until(({ activity }) => activity.chat?.side === "helper");
   await expect
     .poll(() => messagesOf(student))

@@ -27,7 +27,7 @@ async function checkIndexes() {
 
 /** Global setup for every runner that needs the emulators. Returns its teardown. */
 export default async function setUpEmulators(): Promise<() => Promise<void>> {
-  if (attached && !(await isListening(addresses.ports.standIns))) {
+  if (attached && !(await isListening(addresses.host, addresses.ports.standIns))) {
     throw new SetupError("PORCHLIGHT_ATTACH is set, but `npm run dev` is not running on this port offset.");
   }
   // Vitest runs this once for each project, with no module shared between them.
