@@ -6,7 +6,7 @@ import type { Client } from "@porchlight/client/client";
 import type { Activity } from "@porchlight/domain/activity";
 import type { CallInput, CallName, CallResult } from "@porchlight/domain/calls";
 import { SECOND_MS } from "@porchlight/domain/limits";
-import type { Preferences, User } from "@porchlight/domain/user";
+import type { Preferences, User, UserRecord } from "@porchlight/domain/user";
 import { deleteApp } from "firebase/app";
 import type { Addresses } from "./addresses";
 import { connectClient } from "./connectClient";
@@ -51,7 +51,7 @@ export async function signInStudent(
   const client = connectClient(addresses, { name: randomUUID() });
   const uid = await signInByMail(client, addresses, email);
 
-  const seen: { user?: User | null; activity?: Activity | null } = {};
+  const seen: { user?: UserRecord | null; activity?: Activity | null } = {};
   // A listener's error fails whoever is waiting; with nobody waiting it must not end the process.
   const news = new EventEmitter().setMaxListeners(0).on("error", () => {});
   const hear = (change: typeof seen): boolean => news.emit("change", Object.assign(seen, change));

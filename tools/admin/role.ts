@@ -68,7 +68,7 @@ export async function listStaff({ db, auth }: Project): Promise<StaffMember[]> {
   return Promise.all(
     docs
       .map((doc) => doc.data())
-      .filter(({ status }) => status !== "deleted")
+      .filter((user) => user.status !== "deleted")
       .map(async ({ authId, campusId, role }) => {
         const [account] = (await auth.getUsers([{ uid: authId }])).users;
         return { email: account?.email ?? "(no sign-in account)", campusId, role };

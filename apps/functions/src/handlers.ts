@@ -1,5 +1,6 @@
 import type { CallName, SendCallName } from "@porchlight/domain/calls";
 import { createProfile, freeUsernames } from "./account/createProfile";
+import { deleteAccount } from "./account/deleteAccount";
 import { blockPeer, dismissSummary, rateChat } from "./chat/afterwards";
 import { endChat, extendChat, worryAboutPeer } from "./chat/controls";
 import { sendMessage } from "./chat/deliver";
@@ -24,6 +25,7 @@ export const apiHandlers: Handlers<Exclude<CallName, SendCallName>> = {
   syncClock: answerOnly,
   freeUsernames,
   createProfile,
+  deleteAccount,
 
   requestChat,
   cancelRequest,

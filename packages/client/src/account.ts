@@ -1,18 +1,22 @@
 import { type Activity, activitySchema } from "@porchlight/domain/activity";
-import { type Preferences, type User, userSchema } from "@porchlight/domain/user";
-import { doc, updateDoc } from "firebase/firestore";
+import { type Preferences, type UserRecord, userRecordSchema } from "@porchlight/domain/user";
+import { doc, runTransaction } from "firebase/firestore";
 import type { Client } from "./client";
 import { watchDocument, type Watcher } from "./documents";
 
 /** Null until Profile setup is done. */
-export function watchUser(client: Client, uid: string, watcher: Watcher<User | null>): () => void {
-  return watchDocument(doc(client.db, "users", uid), userSchema, watcher);
+export function watchUser(client: Client, uid: string, watcher: Watcher<UserRecord | null>): () => void {
+  return watchDocument(doc(client.db, "users", uid), userRecordSchema, watcher);
 }
 
 export function watchActivity(client: Client, uid: string, watcher: Watcher<Activity | null>): () => void {
   return watchDocument(doc(client.db, "activity", uid), activitySchema, watcher);
 }
 
+/** A transaction fails when the server is out of reach. A plain write would wait unseen, and die with the app. */
 export function savePreferences(client: Client, uid: string, changes: Partial<Preferences>): Promise<void> {
-  return updateDoc(doc(client.db, "users", uid), changes);
+  const user = doc(client.db, "users", uid);
+  return runTransaction(client.db, async (transaction) => void transaction.update(user, changes), {
+    maxAttempts: 2,
+  });
 }

@@ -1,14 +1,14 @@
 import type { Case, CaseAction, Flag, Review } from "./moderation";
 import type { ReportReason } from "./report";
-import type { User } from "./user";
+import type { UserRecord } from "./user";
 
 export type CaseSubject = Pick<Case, "id" | "campusId" | "topicId" | "people" | "liveUntil">;
 
 /** A flag or a report about one student. */
 export type Evidence = { userId: string } & ({ level: Flag["level"] } | { reason: ReportReason });
 
-export function mayModerate({ role, status }: User): boolean {
-  return role === "moderator" && (status === "active" || status === "warned");
+export function mayModerate(user: UserRecord): boolean {
+  return (user.status === "active" || user.status === "warned") && user.role === "moderator";
 }
 
 export function blankCase(subject: CaseSubject): Case {

@@ -89,7 +89,7 @@ export const userSchema = preferencesSchema.extend({
   mailboxId: z.string(),
   role: roleSchema,
   username: z.string(),
-  status: z.enum(["active", "warned", "suspended", "deleted"]),
+  status: z.enum(["active", "warned", "suspended"]),
   helperAvailable: z.boolean(),
   /** The light has been on before, so the primer has been read. */
   primerRead: z.boolean(),
@@ -104,6 +104,28 @@ export const userSchema = preferencesSchema.extend({
   createdAt: z.number(),
 });
 export type User = z.infer<typeof userSchema>;
+
+const tombstoneSchema = z.object({
+  status: z.literal("deleted"),
+  campusId: z.string(),
+  mailboxId: z.string(),
+  /** Null once it has been freed. */
+  username: z.string().nullable(),
+  deletedAt: z.number(),
+  /** The sign-in account, history and requests have gone too. */
+  cleared: z.boolean(),
+  dueAt: z.number(),
+});
+/** What deletion leaves of a user document, so that a late report, block or suspension still finds its mailbox. */
+export type Tombstone = z.infer<typeof tombstoneSchema>;
+
+/** `users/{uid}`. */
+export const userRecordSchema = z.discriminatedUnion("status", [userSchema, tombstoneSchema]);
+export type UserRecord = z.infer<typeof userRecordSchema>;
+
+export function unlessDeleted(record: UserRecord | undefined): User | undefined {
+  return record?.status === "deleted" ? undefined : record;
+}
 
 /** One chat in a helper's own history, `users/{uid}/history/{chatId}`. It says nothing of the peer. */
 export const historyEntrySchema = z.object({ topicId: z.string(), endedAt: z.number(), seconds: z.number() });

@@ -35,7 +35,7 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
   if (!campusId) throw new Refusal("campus_unlisted");
   const mailboxId = createHmac("sha256", services.mailboxSecret()).update(mailbox.address).digest("hex");
 
-  const user = await commit(services, async (change) => {
+  const role = await commit(services, async (change) => {
     const [existing, nameClaim, earlier, ...topics] = await change.read(
       store.users.doc(uid),
       store.usernames.doc(profile.username),
@@ -43,7 +43,7 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
       ...profile.topics.map((id) => store.topics.doc(id)),
     );
     if (existing?.status === "deleted") throw new Refusal("signed_out");
-    if (existing) return existing;
+    if (existing) return existing.role;
     if (nameClaim) throw new Refusal("username_taken");
     if (topics.includes(undefined)) throw new Refusal("unknown_topic");
     if (earlier) {
@@ -56,16 +56,15 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
       warnedAt: [],
       ...earlier,
       userId: uid,
-      dueAt: null,
     });
-    change.put(store.usernames.doc(profile.username), { userId: uid, dueAt: null });
+    change.put(store.usernames.doc(profile.username), { userId: uid });
     change.put(store.activity.doc(uid), {
       ...blankActivity(),
       barred: record.suspended,
       notices: record.warningUnread ? ["warning"] : [],
     });
     change.put(store.roster.doc(uid), blankRosterEntry());
-    return change.put(store.users.doc(uid), {
+    change.put(store.users.doc(uid), {
       ...profile,
       languages: uniq(profile.languages),
       topics: uniq(profile.topics),
@@ -85,6 +84,7 @@ export const createProfile: Handler<"createProfile"> = async (services, { uid, e
       chatsHelped: 0,
       createdAt: change.now,
     });
+    return "student";
   });
-  await services.auth.setCustomUserClaims(uid, { role: user.role });
+  await services.auth.setCustomUserClaims(uid, { role });
 };

@@ -18,7 +18,7 @@ export async function findStudent(change: Change, uid: string): Promise<Student 
     store.activity.doc(uid),
     store.roster.doc(uid),
   );
-  if (!user || !activity || !roster) return undefined;
+  if (!user || user.status === "deleted" || !activity || !roster) return undefined;
   change.beforeWrite.push(() => refreshRoster(change, user, activity, roster));
   return { uid, user, activity, roster };
 }

@@ -12,7 +12,7 @@ import type { Services } from "../services";
 import type { Change } from "../store/change";
 import type { StoredMessage } from "../store/collections";
 import { showCard } from "./cards";
-import { loadOwnChat } from "./lifecycle";
+import { loadChatOf, loadOwnChat } from "./lifecycle";
 
 /** `heldAt` marks a held message, which the rules have already measured and charged for. */
 type Outgoing = { uid: string; chatId: string; id: string; text: string; heldAt?: Timestamp };
@@ -70,7 +70,8 @@ async function deliver(change: Change, outgoing: Outgoing): Promise<Screened> {
   if (!refusal) change.put(store.messages(chatId).doc(id), message);
 
   if (message.flagLevel !== "none") {
-    const { chat, side } = await loadOwnChat(change, uid, chatId);
+    // What was written in an outage is flagged even if its sender has deleted their account since.
+    const { chat, side } = await (outgoing.heldAt ? loadChatOf : loadOwnChat)(change, uid, chatId);
     if (!refusal || mayFlagUnsent(sender, id, message.flagLevel))
       await flagMessage(change, chat, {
         id,

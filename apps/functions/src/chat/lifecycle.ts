@@ -72,16 +72,21 @@ export function startChat(
   change.afterWrite.push(() => services.push.send(chat.seekerId, { kind: "matched", id, expiresAt: endsAt }));
 }
 
-/** A chat and the caller's side in it. A stranger gets the same answer as for a chat that is long gone. */
-export async function loadOwnChat(
-  change: Change,
-  uid: string,
-  chatId: string,
-): Promise<{ chat: Chat; side: Side }> {
+type Place = { chat: Chat; side: Side };
+
+/** A chat and a student's side in it. A stranger gets the same answer as for a chat that is long gone. */
+export async function loadChatOf(change: Change, uid: string, chatId: string): Promise<Place> {
   const [chat] = await change.read(change.store.chats.doc(chatId));
   const side = chat && sides.find((each) => uidOn(chat, each) === uid);
   if (!chat || !side) throw new Refusal("chat_over");
   return { chat, side };
+}
+
+/** The same for a caller, whose token outlives a deleted account by up to an hour. */
+export async function loadOwnChat(change: Change, uid: string, chatId: string): Promise<Place> {
+  const [user] = await change.read(change.store.users.doc(uid), change.store.chats.doc(chatId));
+  if (user?.status === "deleted") throw new Refusal("signed_out");
+  return loadChatOf(change, uid, chatId);
 }
 
 /** Moves a live chat's draft to its next state, with both peers' views and, at the end, the helper's credit. */

@@ -1,5 +1,6 @@
 import type { Query } from "firebase-admin/firestore";
 import { findStudent } from "../account/student";
+import { ageTombstone } from "../account/tombstones";
 import { ageChat } from "../chat/retention";
 import { commit } from "../commit";
 import { withErrands } from "../errands";
@@ -30,6 +31,7 @@ export function settleDue(outer: Services): Promise<void> {
       sweep(store.chats, (id) => ageChat(services, id)),
       sweep(store.requests, (id) => commit(services, (change) => settleRequest(change, id))),
       sweep(store.roster, (uid) => commit(services, (change) => findStudent(change, uid))),
+      sweep(store.users, (uid) => ageTombstone(services, uid)),
     ]);
   });
 }

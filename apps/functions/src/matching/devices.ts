@@ -1,6 +1,6 @@
 import { limits } from "@porchlight/domain/limits";
 import type { PushDevice } from "@porchlight/domain/push";
-import type { User } from "@porchlight/domain/user";
+import { unlessDeleted, type User } from "@porchlight/domain/user";
 import { findStudent, loadStudent } from "../account/student";
 import { commit } from "../commit";
 import type { Handler } from "../handler";
@@ -16,7 +16,7 @@ function setDevice(user: User, device: PushDevice | null): void {
 }
 
 export async function findDevice({ db }: Services, uid: string): Promise<PushDevice | null> {
-  const user = (await collectionsOf(db).users.doc(uid).get()).data();
+  const user = unlessDeleted((await collectionsOf(db).users.doc(uid).get()).data());
   return user?.pushToken && user.pushPlatform ? { token: user.pushToken, platform: user.pushPlatform } : null;
 }
 

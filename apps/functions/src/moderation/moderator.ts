@@ -15,7 +15,7 @@ export function asModerator<Result>(
 ): Promise<Result> {
   return commit(services, async (change) => {
     const [user] = await change.read(change.store.users.doc(uid));
-    if (!user || !mayModerate(user)) throw new Refusal("not_allowed");
+    if (!user || user.status === "deleted" || !mayModerate(user)) throw new Refusal("not_allowed");
     return step(change, user);
   });
 }

@@ -1,6 +1,6 @@
 import type { Sanction, Standing } from "@porchlight/domain/moderation";
 import { Refusal } from "@porchlight/domain/refusal";
-import type { User } from "@porchlight/domain/user";
+import { unlessDeleted, type User } from "@porchlight/domain/user";
 import { union } from "es-toolkit";
 import { findStudent } from "../account/student";
 import { withdraw } from "../account/withdraw";
@@ -26,7 +26,7 @@ export async function standingOf(change: Change, userId: string, mailbox?: Mailb
   return {
     userId,
     username: user?.username ?? null,
-    avatarId: user?.avatarId ?? null,
+    avatarId: unlessDeleted(user)?.avatarId ?? null,
     deleted: !user || user.status === "deleted",
     suspended: mailbox?.suspended ?? false,
     warnedAt: mailbox?.warnedAt ?? [],

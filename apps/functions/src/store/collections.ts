@@ -3,7 +3,7 @@ import type { Chat } from "@porchlight/domain/chat";
 import type { ChatRequest, RosterEntry, Tally } from "@porchlight/domain/matching";
 import type { ChatLine, Sender } from "@porchlight/domain/message";
 import type { AuditEntry, Case, Flag, Report } from "@porchlight/domain/moderation";
-import type { HistoryEntry, User } from "@porchlight/domain/user";
+import type { HistoryEntry, UserRecord } from "@porchlight/domain/user";
 import { memoize } from "es-toolkit";
 import type { CollectionReference, FieldValue, Firestore, Timestamp } from "firebase-admin/firestore";
 
@@ -21,7 +21,6 @@ export type MailboxClaim = {
   warningUnread?: boolean;
   /** Its place in a campus's list of warned and suspended students. */
   listing?: { campusId: string; decidedAt: number } | null;
-  dueAt: number | null;
 };
 
 type Of<Document> = CollectionReference<Document>;
@@ -32,10 +31,10 @@ export type Collections = {
   keywords: CollectionReference;
   resources: CollectionReference;
 
-  users: Of<User>;
+  users: Of<UserRecord>;
   history: (uid: string) => Of<HistoryEntry>;
   activity: Of<Activity>;
-  usernames: Of<{ userId: string; dueAt: number | null }>;
+  usernames: Of<{ userId: string }>;
   mailboxes: Of<MailboxClaim>;
 
   roster: Of<RosterEntry>;

@@ -8,4 +8,6 @@ export const accountCalls = {
   syncClock: takes(z.object({})).gives(),
   freeUsernames: takes(z.object({})).gives<string[]>(),
   createProfile: takes(profileSchema.extend({ username: usernameSchema })).gives(),
+  /** Repeating it changes nothing. */
+  deleteAccount: takes(z.object({})).gives(),
 };

@@ -4,7 +4,7 @@ import { endSignIn } from "@porchlight/client/signIn";
 import { type Activity, blankActivity } from "@porchlight/domain/activity";
 import { campusSchema } from "@porchlight/domain/campus";
 import { MINUTE_MS, SECOND_MS } from "@porchlight/domain/limits";
-import { type User, userSchema } from "@porchlight/domain/user";
+import { type UserRecord, userSchema } from "@porchlight/domain/user";
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { z } from "zod";
 import { personalKey, readStored, writeStored } from "@/lib/storage";
@@ -45,7 +45,7 @@ export function followAccount({ client, crashReporter }: Services, uid: string):
     }
   });
 
-  function takeUser(user: User | null): void {
+  function takeUser(user: UserRecord | null): void {
     if (user?.status === "deleted") return void endSignIn(client);
     useSession.setState((session) => ({
       user: replaceEqualDeep(session.user, user),
