@@ -6,9 +6,9 @@ import { Touchable } from "@/components/Touchable";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, sizes, space } from "@/theme/tokens";
 
-type Props = { value: AvatarId | null; onChange: (avatarId: AvatarId) => void };
+type Props = { value: AvatarId | null; onChange: (avatarId: AvatarId) => void; disabled?: boolean };
 
-export function AvatarChooser({ value, onChange }: Props): ReactNode {
+export function AvatarChooser({ value, onChange, disabled }: Props): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
   const size = Math.min(Math.round(width / 6), sizes.column / 8);
@@ -20,6 +20,7 @@ export function AvatarChooser({ value, onChange }: Props): ReactNode {
             role="radio"
             aria-label={id.charAt(0).toUpperCase() + id.slice(1)}
             aria-checked={id === value}
+            disabled={disabled}
             onPress={() => onChange(id)}
             style={[styles.ring, id === value && styles.chosen]}
           >

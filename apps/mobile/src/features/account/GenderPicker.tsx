@@ -10,9 +10,9 @@ export const genderNames: Record<Gender, string> = {
   undisclosed: "Prefer not to say",
 };
 
-type Props = { value: Gender | null; onChange: (gender: Gender) => void };
+type Props = { value: Gender | null; onChange: (gender: Gender) => void; disabled?: boolean };
 
-export function GenderPicker({ value, onChange }: Props): ReactNode {
+export function GenderPicker({ value, onChange, disabled }: Props): ReactNode {
   return (
     <Row wrap role="radiogroup" aria-label="Gender">
       {genderSchema.options.map((gender) => (
@@ -21,6 +21,7 @@ export function GenderPicker({ value, onChange }: Props): ReactNode {
           role="radio"
           label={genderNames[gender]}
           selected={gender === value}
+          disabled={disabled}
           onPress={() => onChange(gender)}
         />
       ))}

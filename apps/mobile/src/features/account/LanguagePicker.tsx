@@ -7,9 +7,9 @@ import { toggled } from "./toggled";
 
 const SHOWN_AT_FIRST = 6;
 
-type Props = { value: readonly Language[]; onChange: (languages: Language[]) => void };
+type Props = { value: readonly Language[]; onChange: (languages: Language[]) => void; disabled?: boolean };
 
-export function LanguagePicker({ value, onChange }: Props): ReactNode {
+export function LanguagePicker({ value, onChange, disabled }: Props): ReactNode {
   const [expanded, setExpanded] = useState(false);
   // A language that is switched off should not vanish from under the finger.
   const [chosenAtFirst] = useState(value);
@@ -25,6 +25,7 @@ export function LanguagePicker({ value, onChange }: Props): ReactNode {
           role="checkbox"
           label={languageNames[language]}
           selected={value.includes(language)}
+          disabled={disabled}
           onPress={() => onChange(toggled(value, language))}
         />
       ))}

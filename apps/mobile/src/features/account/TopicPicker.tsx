@@ -16,10 +16,11 @@ type Props = {
   onChange: (topicIds: string[]) => void;
   /** Lets only one be chosen. */
   single?: boolean;
+  disabled?: boolean;
 };
 
 /** The grid of topics, with its own loading, offline, error and empty states. */
-export function TopicPicker({ value, onChange, single }: Props): ReactNode {
+export function TopicPicker({ value, onChange, single, disabled }: Props): ReactNode {
   const { data: topics, isError, isPaused, refetch } = useTopics();
   const { width, fontScale } = useWindowDimensions();
   const retry = { label: "Try again", onPress: () => void refetch() };
@@ -49,6 +50,7 @@ export function TopicPicker({ value, onChange, single }: Props): ReactNode {
           label={label}
           icon={topicGlyph(id)}
           selected={chosen.includes(id)}
+          disabled={disabled}
           onPress={() => onChange(single ? [id] : toggled(chosen, id))}
           style={{ flexGrow: 1, flexBasis: width / fontScale < TWO_COLUMNS_FROM ? "100%" : "40%" }}
         />

@@ -5,18 +5,13 @@ export function counted(count: number, noun: string): string {
   return `${count.toLocaleString("en-US")} ${noun}${count === 1 ? "" : "s"}`;
 }
 
-/** A chat that took place never reads as no time at all. */
-function isBrief(seconds: number, chats: number): boolean {
-  return chats > 0 && minutesOf(seconds) === 0;
+/** The figure alone, for where the unit is given. A chat that took place never reads as 0. */
+export function minutesFigure(seconds: number): string {
+  return minutesOf(seconds) === 0 ? "<1" : minutesOf(seconds).toLocaleString("en-US");
 }
 
-/** The figure alone, for where the unit is already given. */
-export function minutesFigure(seconds: number, chats = 1): string {
-  return isBrief(seconds, chats) ? "<1" : minutesOf(seconds).toLocaleString("en-US");
-}
-
-export function minutesInWords(seconds: number, chats = 1): string {
-  return isBrief(seconds, chats) ? "under a minute" : counted(minutesOf(seconds), "minute");
+export function minutesInWords(seconds: number): string {
+  return minutesOf(seconds) === 0 ? "under a minute" : counted(minutesOf(seconds), "minute");
 }
 
 /** One bar of the chart, for a screen reader. */

@@ -1,0 +1,86 @@
+import type { Preferences } from "@porchlight/domain/user";
+import type { ComponentType, ReactNode } from "react";
+import { Screen } from "@/components/Screen";
+import { Text } from "@/components/Text";
+import { AvatarChooser } from "@/features/account/AvatarChooser";
+import { GenderPicker } from "@/features/account/GenderPicker";
+import { LanguagePicker } from "@/features/account/LanguagePicker";
+import { TopicPicker } from "@/features/account/TopicPicker";
+import { LockBanner } from "./LockBanner";
+import { usePreferences } from "./usePreferences";
+
+type Props<Field extends keyof Preferences> = {
+  field: Field;
+  title: string;
+  intro: string;
+  picker: ComponentType<{
+    value: Preferences[Field];
+    onChange: (value: Preferences[Field]) => void;
+    disabled: boolean;
+  }>;
+};
+
+function PickerScreen<Field extends keyof Preferences>({
+  field,
+  title,
+  intro,
+  picker: Picker,
+}: Props<Field>): ReactNode {
+  const { preferences, change, locked } = usePreferences();
+  return (
+    <Screen title={title} back="/settings">
+      <LockBanner />
+      <Text color="muted">{intro}</Text>
+      <Picker value={preferences[field]} onChange={(value) => change({ [field]: value })} disabled={locked} />
+      {!locked && (
+        <Text variant="caption" color="muted">
+          Changes save as you make them.
+        </Text>
+      )}
+    </Screen>
+  );
+}
+
+export function AvatarScreen(): ReactNode {
+  return (
+    <PickerScreen
+      field="avatarId"
+      title="Avatar"
+      intro="Other students see this beside your username, from your next chat on."
+      picker={AvatarChooser}
+    />
+  );
+}
+
+export function TopicsScreen(): ReactNode {
+  return (
+    <PickerScreen
+      field="topics"
+      title="Topics"
+      intro="What have you been through? With your light on, you’re asked only about these. Keep at least one."
+      picker={TopicPicker}
+    />
+  );
+}
+
+export function LanguagesScreen(): ReactNode {
+  return (
+    <PickerScreen
+      field="languages"
+      title="Languages"
+      intro="Which are you comfortable chatting in? They’re used only for matching, and no other student sees them."
+      picker={LanguagePicker}
+    />
+  );
+}
+
+export function GenderScreen(): ReactNode {
+  return (
+    <PickerScreen
+      field="gender"
+      title="Gender"
+      intro="This is used only for same-gender matching, and no other student sees it. If you prefer not to say, that kind of matching is off for you."
+      picker={GenderPicker}
+    />
+  );
+}
