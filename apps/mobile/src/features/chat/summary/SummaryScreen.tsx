@@ -10,6 +10,7 @@ import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
+import { HelperWrapUp } from "@/features/profile/HelperWrapUp";
 import { useOnline } from "@/lib/useOnline";
 import { Leave } from "../Leave";
 import { queueQuietly } from "../messenger";
@@ -59,6 +60,7 @@ function EndedChat({ summary }: { summary: SummaryView }): ReactNode {
         </Column>
       </Column>
       {cardShown && <SafetyCard title="Help is still here" />}
+      <HelperWrapUp summary={{ ...summary, cardShown }} />
       <RatingChoice summary={summary} />
       <LastMessages summary={summary} entries={entries} />
       <Column>

@@ -1,4 +1,5 @@
 import type { SummaryView } from "@porchlight/domain/activity";
+import { minutesOf } from "@porchlight/domain/helpingTime";
 
 const headlines: Record<SummaryView["ending"], string> = {
   left: "This chat has ended",
@@ -7,7 +8,7 @@ const headlines: Record<SummaryView["ending"], string> = {
 };
 
 function lengthInWords(seconds: number): string {
-  const minutes = Math.floor(seconds / 60);
+  const minutes = minutesOf(seconds);
   if (minutes === 0) return "Under a minute";
   return minutes === 1 ? "1 minute" : `${minutes} minutes`;
 }
