@@ -3,6 +3,8 @@ import type { z } from "zod";
 
 export type StorageKey = `porchlight:${string}`;
 
+const PERSONAL = "porchlight:personal:";
+
 /** For what belongs to the device and outlives a sign-out. */
 export function deviceKey(name: string): StorageKey {
   return `porchlight:device:${name}`;
@@ -10,7 +12,7 @@ export function deviceKey(name: string): StorageKey {
 
 /** For what belongs to one account. Browser tabs share a store, so the key carries the uid. */
 export function personalKey(uid: string, name: string): StorageKey {
-  return `porchlight:personal:${uid}:${name}`;
+  return `${PERSONAL}${uid}:${name}`;
 }
 
 /** Null when nothing is stored, or when what is stored no longer fits the schema. */
@@ -28,7 +30,10 @@ export function writeStored(key: StorageKey, value: unknown): Promise<void> {
   return value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, JSON.stringify(value));
 }
 
-export async function clearPersonal(uid: string): Promise<void> {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(personalKey(uid, ""))));
+/** Removes what one account keeps here, or every account, and says whether there was anything. */
+export async function clearPersonal(uid?: string): Promise<boolean> {
+  const prefix = uid ? personalKey(uid, "") : PERSONAL;
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+  await AsyncStorage.multiRemove(keys);
+  return keys.length > 0;
 }

@@ -23,6 +23,8 @@ function followSignIn(services: Services): () => void {
       // After the screens have closed, since one may save a draft on its way out.
       setTimeout(() => void clearPersonal(previous));
     }
+    // A sign-in that ended while the app was closed, as by a deletion on another device.
+    if (!previous && !uid) void clearPersonal().then((found) => found && queryClient.clear());
     stopAccount = uid ? followAccount(services, uid) : undefined;
   });
   return () => {
