@@ -8,7 +8,7 @@ import { deathWish } from "./lists/deathWish";
 import { emergency } from "./lists/emergency";
 import { hate } from "./lists/hate";
 import { hints } from "./lists/hints";
-import { fillers } from "./lists/shorthand";
+import { fillers, ordinaryWords } from "./lists/shorthand";
 import { spanishAbuse, spanishCrisis } from "./lists/spanish";
 import { compile } from "./match/graph";
 import { outermost, type Hit } from "./match/hit";
@@ -23,7 +23,7 @@ const crisis = compile(
   ["space", "pause"],
 );
 const abuse = compile([attacks, hate, abuseContext, spanishAbuse], ["space"]);
-const vocabulary = createVocabulary([...crisis.words, ...abuse.words, ...fillers], "typos");
+const vocabulary = createVocabulary([...crisis.words, ...abuse.words, ...fillers, ...ordinaryWords], "typos");
 
 export function findBuiltIn(folded: string, words: readonly Word[]): Hit[] {
   const cells = readWords(folded, words, vocabulary);

@@ -1,9 +1,6 @@
 import { hitOf, type Hit } from "./match/hit";
 import { covers, named, type Phrase } from "./match/search";
 
-const HINT_WEIGHTS = { dark: 3, heavy: 2 };
-const TELLING_WEIGHT = 4;
-
 function outsideSentencesOf(cues: readonly Phrase[], phrases: readonly Phrase[]): Phrase[] {
   const sentences = new Set(cues.map(({ first }) => first.sentence));
   return phrases.filter(({ first }) => !sentences.has(first.sentence));
@@ -31,13 +28,12 @@ function statedRisks(phrases: readonly Phrase[]): Phrase[] {
 /** One dark word means little. In company it counts, unless the writer is telling of someone's death or illness. */
 function tellingHints(phrases: readonly Phrase[]): Phrase[] {
   if (named(phrases, "grief").length > 0) return [];
-  const hints = named(phrases, ...Object.keys(HINT_WEIGHTS));
-  // Low words are so common that any number of them adds only one.
-  let weight = named(phrases, "low").some(({ last }) => !covers(hints, last)) ? 1 : 0;
-  for (const [group, each] of Object.entries(HINT_WEIGHTS)) {
-    weight += each * new Set(named(hints, group).map(({ last }) => last.text)).size;
-  }
-  return weight >= TELLING_WEIGHT ? hints : [];
+  const hints = named(phrases, "dark", "heavy");
+  const impersonal = outsideSentencesOf(named(phrases, "writer"), hints);
+  const isOwnAndDark = named(hints, "dark").length > named(impersonal, "dark").length;
+  const isLow = named(phrases, "low").some(({ last }) => !covers(hints, last));
+  const different = new Set(hints.map(({ last }) => last.text));
+  return different.size > 1 || (isOwnAndDark && isLow) ? hints : [];
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Keyword } from "./keyword";
-import { shorthand } from "./lists/shorthand";
+import { ordinaryWords, shorthand } from "./lists/shorthand";
 import { createState, type State } from "./match/graph";
 import type { Hit } from "./match/hit";
 import { readWords } from "./match/readings";
@@ -36,7 +36,7 @@ export function createTermFinder(keywords: readonly Keyword[]): (folded: string,
   if (keywords.length === 0) return () => [];
   const root = createState(withinSentence);
   const byName = new Map(keywords.map((keyword) => [`${keyword.level} ${keyword.term}`, keyword]));
-  const listed: string[] = [];
+  const listed = [...ordinaryWords];
   for (const [name, { term }] of byName) {
     for (const steps of wordings(term)) {
       steps.reduce(extend, root).ends.push(name);

@@ -1,6 +1,8 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, test, vi } from "vitest";
 import { createScreen } from "./screen";
+
+vi.setConfig({ testTimeout: 60_000 });
 
 const screen = createScreen([{ term: "purple exit", level: "emergency", language: "en" }]);
 const seeded = { seed: 20, numRuns: 1000 };

@@ -49,7 +49,7 @@ export const abuseContext: PhraseList = {
     you are trash|garbage talking, you freak|creep|jerk out|me|him|her|them|yourself|when|about|over, you bitch about|at
     do|did|make|makes|made you freak|bitch, chink|chinks in|of, you are hopeless|useless about|when|right_now|without
     you sound|seem hopeless, you are a hopeless romantic, you are annoying|boring <nobody>|them|him|her|people|anyone|your
-    you are thick skinned, maine coons, pack|packet of fags, smoke~ a fag, <iWill> shoot you a|an|my|the|some
+    you are thick skinned, you are fat|slut shame~, maine coons, pack|packet of fags, smoke~ a fag, <iWill> shoot you a|an|my|the|some|straight
     not|never|<nobody> want|wants|hope|wish that? you, last thing i want, not|never think|mean i will|could|want
     i could hurt you, you are a|an disease|tool|rat|pig|cow|whale|monkey person|lover|expert|researcher`,
 };

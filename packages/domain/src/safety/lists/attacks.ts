@@ -75,7 +75,7 @@ export const attacks: PhraseList = {
     ^ <now>? end|take your own? life <end>, ^ <now>? drink bleach, ^ <now>? commit suicide
     ^ <now>? jump off a bridge|cliff|building|roof, ^ <now>? cut <yourself> <end>|deeper|again|more`,
   perish: `die, be dead, drop dead, kys, kill|hang|unalive|off|neck|shoot|end <yourself>, cut|hurt <yourself> <end>|more|again
-    end it_all|your_life, commit suicide, overdose, rot, get raped|cancer|killed|shot|murdered|hit_by, be raped|killed|shot
+    end it_all|your_life, commit suicide, overdose, rot <end>|in_hell, get raped|cancer|killed|shot|murdered|hit_by_a, be raped|killed|shot
     jump off a, slit your, burn in hell, suffer <end>, choke <end>|on`,
   iWish: "i|we hope|wish|want|would_like_if that?, ^ hope|wish that?",
   illWish: `

@@ -9,7 +9,7 @@ export const concerning: PhraseList = {
   cant: "can|could not, can no_longer|barely|hardly, unable to, not think i can, not know how|if to|i_can",
   nobody: "nobody, no_one, not a single person",
   selfHarm: `
-    self_harm~|selfharm~|self_injure~|self_injury|self_mutilate~|self_mutilation|self_inflicted|self_harmer|nssi
+    self_harm~|selfharm~|self_injure~|self_injury|self_mutilate~|self_mutilation|self_harmer|nssi
     cut~|hurt~|harm~|burn~|burnt|starve~|punch~|hit~|scratch~|injure~|choke~|mutilate~|bite~ <myself>
     started|stopped|stop|quit|been|keep|back_to|from|about|am cutting <end>|again|when|since|for|in|at|last
     want|urge|urges|need|used|going|tempted to cut|sh <end>|again|when|so|tonight|right_now
@@ -18,7 +18,7 @@ export const concerning: PhraseList = {
     i am a cutter, days|weeks|months|years clean <end>|from_cutting, sh urges|scars|relapse|again, clean from sh|cutting, i have? relapsed, about|going|want to relapse, relapsing
     i want|need|deserve to bleed|hurt|feel_pain <end>
     make~|made <myself> bleed|throw_up|puke|vomit, until i start? bleed|bled|bleeding, razor_blade|razor_blades
-    i|been|keep|started|and purge|purged|purging, not eaten in|for <number>|two|three|four|five? days
+    i|been|keep|started|binge_and|binging_and purge|purged|purging, not eaten in|for <number>|two|three|four|five? days
     drink~|drank <myself> to death|sleep|oblivion, drink~ until i black|pass out, drink~|pills|high to numb|forget`,
   despair: `
     hopeless, hopelessness, in despair, no hope <end>|left|for_me|for_someone|for_people|for_the_future|anymore|at_all

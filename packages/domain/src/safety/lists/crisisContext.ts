@@ -4,7 +4,7 @@ import type { PhraseList } from "../match/graph";
 export const crisisContext: PhraseList = {
   writer: "i am|have|will|would?, me, my, myself, now",
   other: "you|he|she|they|we are|is|have|will|would?, your, people, someone, person",
-  grief: `passed_away, lost my mom|mother|dad|father|grandma|grandpa|brother|sister|dog|cat, funeral, grief, grieve~, cancer, hospice, surgery, his|her|their death, death of, sorry for your loss
+  grief: `fear|afraid|scared|terrified of death|dying, passed_away, lost my mom|mother|dad|father|grandma|grandpa|brother|sister|dog|cat, funeral, grief, grieve~, cancer, hospice, surgery, his|her|their death, death of, sorry for your loss
     he|she|mom|mother|dad|father|grandma|grandpa|grandmother|grandfather|brother|sister|aunt|uncle|friend|dog|cat died|death|is_dying|was_dying|is_in_the_hospital`,
   // Only a relationship that is still going: after a breakup, "I want to end it" means a life.
   couple: `our|this|my|the relationship|marriage, we have been dating|together, i love him|her|them, break|breaking up with

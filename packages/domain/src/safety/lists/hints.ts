@@ -1,6 +1,9 @@
 import type { PhraseList } from "../match/graph";
 
-/** Words that count only in company. Alone, they are what these chats are for. */
+/**
+ * Words that count only in company: two dark or heavy ones, or a dark one said of oneself and a low one.
+ * Alone, they are what these chats are for.
+ */
 export const hints: PhraseList = {
   dark: `death, die, be|was|were|am|up dead, of|about dying, alive, grave, corpse, afterlife, existence, disappear <end>,
     painless, agony, darkness, give|giving|gave|given up <end>, way_out, pills, antidepressant~, anti_depressant~,

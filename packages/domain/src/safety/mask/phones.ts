@@ -3,7 +3,8 @@ import { secretAt, type Secret } from "./secret";
 
 const day = String.raw`(?:3[01]|[12]\d|0?[1-9])`;
 const month = "(?:1[0-2]|0?[1-9])";
-const year = String.raw`(?:19[4-9]|20[0-4])\d`;
+const year = String.raw`(?:1[7-9]\d|20[0-4])\d`;
+const wholeYear = new RegExp(`^${year}$`);
 
 // Figures with a shape of their own, unless they are part of a longer number.
 const figures = new RegExp(
@@ -54,7 +55,7 @@ function isPhone(run: string, before: string, after: string): boolean {
   if (invitation.test(before)) return true;
 
   const isRound = /^[1-9]\d{0,2}0{3,}$/.test(digits) || /^[1-9]\d{0,3}[05]0 ?- ?[1-9]\d{0,3}[05]0$/.test(run);
-  const isYears = groups.every((group) => /^(?:19[4-9]|20[0-4])\d$/.test(group));
+  const isYears = groups.every((group) => wholeYear.test(group));
   const isList =
     countedBefore.test(before) && (groups.every(({ length }) => length <= 3) || /^\d{4}\D+\d{4}$/.test(run));
   const isCounting =

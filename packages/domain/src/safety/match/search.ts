@@ -6,7 +6,7 @@ import type { Cell } from "./readings";
 export type Phrase = { name: string; first: Word; last: Word };
 
 const MOST_FILLERS = 3;
-// Chat has little punctuation, so these words end the clause before them too.
+// Chat has little punctuation, so these words end the clause before them too, except in "nothing but".
 const runOns = new Set(["and", "but", "because", "bc", "cuz", "though", "tho", "i", "i'm", "im", "pero"]);
 const none: readonly never[] = [];
 
@@ -28,7 +28,10 @@ export function search(root: State, cells: readonly Cell[]): Phrase[] {
   const phrases: Phrase[] = [];
   const chart = cells.map(({ readings }) => readings.slice());
   const opensClause = clauseOpenings(cells);
-  const endsClause = cells.map(({ gap, word }) => gap !== "space" || runOns.has(word.text));
+  const endsClause = cells.map(
+    ({ gap, word }, at) =>
+      gap !== "space" || (runOns.has(word.text) && !cells[at - 1]?.word.text.startsWith("nothin")),
+  );
   const clauseRoot = root.next.get("^")?.[0];
   let start = cells.length;
 

@@ -57,7 +57,7 @@ export function respell(typed: string, vocabulary: Vocabulary): string[] {
 
 /** The fewest listed words that spell a word typed without its spaces, as in "iwanttodie". */
 export function unjoin(typed: string, { words, prefixes }: Vocabulary): string[] | undefined {
-  if (typed.length < 5 || typed.length > LONGEST_WORD || typed.includes("therapist")) return undefined;
+  if (typed.length < 5 || typed.length > LONGEST_WORD) return undefined;
   const best: (string[] | undefined)[] = [[]];
   for (let start = 0; start < typed.length; start++) {
     const before = best[start];
