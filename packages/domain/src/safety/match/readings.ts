@@ -4,7 +4,7 @@ import { LONGEST_WORD, respell, unjoin } from "./spelling";
 import type { Vocabulary } from "./vocabulary";
 
 /** One way to read the text from a given word on. */
-export type Reading = {
+type Reading = {
   symbols: readonly string[];
   length: number;
   /** A phrase may pass over a filler, and may begin inside a contraction: at the "not" of "don't". */
