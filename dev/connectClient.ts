@@ -2,6 +2,7 @@ import { type Client, createClient } from "@porchlight/client/client";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from "firebase/auth";
 import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
+import * as lite from "firebase/firestore/lite";
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
 import { type Addresses, firebaseOptions, urlOf } from "./addresses";
 
@@ -13,9 +14,11 @@ export function connectClient(
   const app = initializeApp(firebaseOptions, name);
   const auth = initializeAuth(app, { persistence });
   const db = getFirestore(app);
+  const contentDb = lite.getFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, urlOf(addresses, "auth"), { disableWarnings: true });
   connectFirestoreEmulator(db, addresses.host, addresses.ports.firestore);
+  lite.connectFirestoreEmulator(contentDb, addresses.host, addresses.ports.firestore);
   connectFunctionsEmulator(functions, addresses.host, addresses.ports.functions);
-  return createClient({ auth, db, functions });
+  return createClient({ auth, db, contentDb, functions });
 }

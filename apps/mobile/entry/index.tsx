@@ -5,6 +5,7 @@ import Constants from "expo-constants";
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
 import { getFirestore } from "firebase/firestore";
+import { getFirestore as getFirestoreLite } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 import type { ReactNode } from "react";
 import { App } from "@/App";
@@ -26,6 +27,7 @@ const services: Services = {
     auth: initializeAuth(firebase, { persistence }),
     // Its cache stays in memory, so no chat text is left on the device.
     db: getFirestore(firebase),
+    contentDb: getFirestoreLite(firebase),
     functions: getFunctions(firebase, settings.FUNCTIONS_REGION),
   }),
   push: createDevicePush(),

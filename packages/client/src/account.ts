@@ -1,6 +1,6 @@
 import { type Activity, activitySchema } from "@porchlight/domain/activity";
 import { type Preferences, type UserRecord, userRecordSchema } from "@porchlight/domain/user";
-import { doc, runTransaction } from "firebase/firestore";
+import { arrayRemove, arrayUnion, doc, runTransaction } from "firebase/firestore";
 import type { Client } from "./client";
 import { watchDocument, type Watcher } from "./documents";
 
@@ -19,4 +19,8 @@ export function savePreferences(client: Client, uid: string, changes: Partial<Pr
   return runTransaction(client.db, async (transaction) => void transaction.update(user, changes), {
     maxAttempts: 2,
   });
+}
+
+export function setArticleSaved(client: Client, uid: string, id: string, saved: boolean): Promise<void> {
+  return updateDoc(doc(client.db, "users", uid), { savedArticles: saved ? arrayUnion(id) : arrayRemove(id) });
 }

@@ -5,19 +5,16 @@ import { documentIdSchema } from "@porchlight/domain/text";
 import type { QueryClient, UseQueryOptions } from "@tanstack/react-query";
 import { FirebaseError } from "firebase/app";
 import {
-  arrayRemove,
-  arrayUnion,
   collection,
   doc,
-  getCountFromServer,
-  getDocFromServer,
-  getDocsFromServer,
+  getCount,
+  getDoc,
+  getDocs,
   type Query,
   query,
   Timestamp,
-  updateDoc,
   where,
-} from "firebase/firestore";
+} from "firebase/firestore/lite";
 import { call } from "./call";
 import type { Client } from "./client";
 import { type ContentSource, wellFormed } from "./typedDocuments";
@@ -38,7 +35,7 @@ async function readArticles(
   source: ContentSource,
   which: Query,
 ): Promise<Pick<Library, "articles" | "skippedIds">> {
-  const { docs } = await getDocsFromServer(which);
+  const { docs } = await getDocs(which);
   const articles = restock([], wellFormed(source, articleSchema, docs).map(shelve), []);
   const shown = new Set(articles.map(({ id }) => id));
   return { articles, skippedIds: docs.map(({ id }) => id).filter((id) => !shown.has(id)) };
@@ -48,13 +45,13 @@ async function readArticles(
 async function syncLibrary(source: ContentSource, known?: Library): Promise<Library> {
   const readUpTo = await latestReadable(source.client);
   const published = query(
-    collection(source.client.db, "articles"),
+    collection(source.client.contentDb, "articles"),
     where("publishedAt", "<=", Timestamp.fromMillis(readUpTo)),
   );
   if (known && readUpTo - known.readInFullAt < FULL_READ_MS) {
     const [news, total] = await Promise.all([
       readArticles(source, query(published, where("publishedAt", ">", Timestamp.fromMillis(known.readUpTo)))),
-      getCountFromServer(published),
+      getCount(published),
     ]);
     const articles = restock(known.articles, news.articles, news.skippedIds);
     const skippedIds = [...known.skippedIds, ...news.skippedIds];
@@ -84,7 +81,7 @@ export async function rereadLibrary(source: ContentSource, cache: QueryClient): 
 async function readArticle(source: ContentSource, id: string): Promise<ShelvedArticle | null> {
   if (!documentIdSchema.safeParse(id).success) return null;
   try {
-    const snapshot = await getDocFromServer(doc(source.client.db, "articles", id));
+    const snapshot = await getDoc(doc(source.client.contentDb, "articles", id));
     return wellFormed(source, articleSchema, [snapshot]).map(shelve)[0] ?? null;
   } catch (error) {
     // The rules answer alike for an article that is missing and one that is not published yet.
@@ -109,8 +106,4 @@ export function articleQuery(source: ContentSource, id: string): UseQueryOptions
       return article;
     },
   };
-}
-
-export function setArticleSaved(client: Client, uid: string, id: string, saved: boolean): Promise<void> {
-  return updateDoc(doc(client.db, "users", uid), { savedArticles: saved ? arrayUnion(id) : arrayRemove(id) });
 }

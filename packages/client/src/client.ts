@@ -1,8 +1,18 @@
 import type { Auth } from "firebase/auth";
 import type { Firestore } from "firebase/firestore";
+import type { Firestore as FirestoreLite } from "firebase/firestore/lite";
 import type { Functions } from "firebase/functions";
 
-type Handles = { auth: Auth; db: Firestore; functions: Functions };
+type Handles = {
+  auth: Auth;
+  db: Firestore;
+  /**
+   * The same database by single requests. On the listeners' stream, the rules' `request.time` can be the
+   * moment that it opened, which would deny every article published since.
+   */
+  contentDb: FirestoreLite;
+  functions: Functions;
+};
 
 /** The server's time, whatever the device's clock says. */
 type Clock = { now: () => number; set: (serverNow: number) => void; isSet: () => boolean };

@@ -8,18 +8,17 @@ import {
 } from "@porchlight/domain/content";
 import { DAY_MS, HOUR_MS } from "@porchlight/domain/limits";
 import type { UseQueryOptions } from "@tanstack/react-query";
-import { collection, getDocsFromServer, query, type QueryConstraint, where } from "firebase/firestore";
+import { collection, getDocs, query, type QueryConstraint, where } from "firebase/firestore/lite";
 import type { z } from "zod";
 import { type ContentSource, wellFormed } from "./typedDocuments";
 
-// From the server only: offline, Firestore's own cache would answer with an empty list.
 async function readAll<Schema extends z.ZodObject>(
   source: ContentSource,
   name: string,
   schema: Schema,
   ...filters: QueryConstraint[]
 ): Promise<z.output<Schema>[]> {
-  const { docs } = await getDocsFromServer(query(collection(source.client.db, name), ...filters));
+  const { docs } = await getDocs(query(collection(source.client.contentDb, name), ...filters));
   return wellFormed(source, schema, docs);
 }
 

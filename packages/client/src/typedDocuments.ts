@@ -1,8 +1,7 @@
 import { MalformedDocument, readTypedDocument } from "@porchlight/domain/content/typedDocument";
-import type { DocumentSnapshot } from "firebase/firestore";
+import type { DocumentSnapshot } from "firebase/firestore/lite";
 import type { z } from "zod";
 import type { Client } from "./client";
-import { fieldsOf } from "./documents";
 
 export type ContentSource = { client: Client; crashReporter: { report(error: unknown): void } };
 
@@ -13,7 +12,7 @@ export function wellFormed<Schema extends z.ZodObject>(
   docs: DocumentSnapshot[],
 ): z.output<Schema>[] {
   return docs.flatMap((doc) => {
-    const read = readTypedDocument(schema, doc.ref.path, fieldsOf(doc));
+    const read = readTypedDocument(schema, doc.ref.path, { ...doc.data(), id: doc.id });
     if (!(read instanceof MalformedDocument)) return [read];
     crashReporter.report(read);
     return [];

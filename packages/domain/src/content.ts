@@ -44,6 +44,8 @@ export const articleSchema = z.object({
   bodyMarkdown: z
     .string()
     .overwrite(tidyText)
+    // In a one-line field, a line break is typed as a backslash and an n.
+    .overwrite((body) => (body.includes("\n") ? body : body.replaceAll("\\n", "\n").trim()))
     .min(1)
     .refine(
       (body) => bytesOf(body) <= limits.articleBodyBytes,

@@ -29,3 +29,24 @@ export function linkOfContact(contact: Contact): string | null {
   // iOS reads the body after "&" and Android after "?".
   return contact.word ? `sms:${digits}?&body=${encodeURIComponent(contact.word)}` : `sms:${digits}`;
 }
+
+/** What a typed link reaches, or null for one that must not open. A bare "www.example.edu" is a website. */
+export function contactOfLink(typed: string): Contact | null {
+  const link = typed.trim();
+  if (isWebLink(link)) return { kind: "web", url: link };
+  if (/^([a-z\d-]+\.)+[a-z]{2,}([/?#]\S*)?$/i.test(link)) return { kind: "web", url: `https://${link}` };
+  if (/^[^\s@:/]+@[^\s@:/]+$/.test(link)) return { kind: "mail", address: link };
+
+  const [, scheme = "", target = "", options = ""] = /^(\w+):\/*([^?&]+)(.*)$/.exec(link) ?? [];
+  const number = target.replaceAll("%20", " ").replace(/%2b/i, "+").trim();
+  switch (scheme.toLowerCase()) {
+    case "tel":
+      return { kind: "call", number };
+    case "sms":
+      return { kind: "text", number, word: new URLSearchParams(options).get("body") ?? undefined };
+    case "mailto":
+      return { kind: "mail", address: target };
+    default:
+      return null;
+  }
+}

@@ -80,6 +80,7 @@ export const motionMs = { quick: 150, calm: 250 } as const;
 export const typography = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: "700", letterSpacing: -0.6 },
   title: { fontSize: 24, lineHeight: 32, fontWeight: "700", letterSpacing: -0.3 },
+  subtitle: { fontSize: 20, lineHeight: 27, fontWeight: "700", letterSpacing: -0.2 },
   heading: { fontSize: 17, lineHeight: 24, fontWeight: "700" },
   reading: { fontSize: 17, lineHeight: 27, fontWeight: "400" },
   label: { fontSize: 15, lineHeight: 22, fontWeight: "600" },

@@ -1,5 +1,6 @@
 import { Stack } from "expo-router";
 import type { ReactNode } from "react";
+import { ContentKeeper } from "@/features/content/ContentKeeper";
 import { ActivityGuide } from "@/features/matching/guide/ActivityGuide";
 import { LeaseKeeper } from "@/features/matching/light/LeaseKeeper";
 import { EmergencyAlerts } from "@/features/moderation/EmergencyAlerts";
@@ -12,6 +13,7 @@ export function MemberLayout(): ReactNode {
     <Gate admits="member">
       <Stack screenOptions={{ headerShown: false }} />
       <ActivityGuide />
+      <ContentKeeper />
       <LeaseKeeper />
       <NoticeSheets />
       <EmergencyAlerts />

@@ -1,0 +1,26 @@
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactNode, Ref } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { sizes, space } from "@/theme/tokens";
+
+type Props<Item> = FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> };
+
+/** A list in a Screen's column. It reaches out to the window's sides, so that a wheel scrolls it from anywhere. */
+export function ColumnList<Item extends { key: string; kind: string }>(props: Props<Item>): ReactNode {
+  const { left, right } = useSafeAreaInsets();
+  const margin = Math.max(0, (useWindowDimensions().width - left - right - sizes.column) / 2);
+  return (
+    <View style={{ flex: 1, marginHorizontal: -margin }}>
+      <FlashList
+        keyExtractor={({ key }) => key}
+        getItemType={({ kind }) => kind}
+        // A new search or a refresh should show its first row, not follow the one that was there.
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingHorizontal: margin + space.lg, paddingBottom: space.xl }}
+        {...props}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,78 @@
+/** A cover's sky from top to horizon, its land from far to near, its one warm light, and a second color. */
+export type CoverPalette = Record<"sky" | "horizon" | "far" | "mid" | "near" | "light" | "accent", string>;
+
+/** The same in both themes. */
+export const coverColors = {
+  belonging: {
+    sky: "#39407f",
+    horizon: "#f2a67e",
+    far: "#8d6c9c",
+    mid: "#4b4480",
+    near: "#262650",
+    light: "#ffd98a",
+    accent: "#6a5694",
+  },
+  stress: {
+    sky: "#4fa3ad",
+    horizon: "#f6ecc9",
+    far: "#86bdb4",
+    mid: "#3f8f96",
+    near: "#1b4f5e",
+    light: "#fff6d9",
+    accent: "#2c6b78",
+  },
+  sleep: {
+    sky: "#141a45",
+    horizon: "#41479a",
+    far: "#565cb0",
+    mid: "#7a7cc9",
+    near: "#a9a7e3",
+    light: "#ffe9ad",
+    accent: "#b98b3e",
+  },
+  relationships: {
+    sky: "#b8547c",
+    horizon: "#ffc49b",
+    far: "#e08a8c",
+    mid: "#b55f7c",
+    near: "#54264d",
+    light: "#ffe8c2",
+    accent: "#8a3a66",
+  },
+  money: {
+    sky: "#5fae8e",
+    horizon: "#f7eeb4",
+    far: "#9ccb8c",
+    mid: "#4f9c6f",
+    near: "#1f5c4a",
+    light: "#fffbe0",
+    accent: "#f7c04e",
+  },
+  hardTimes: {
+    sky: "#1c2b47",
+    horizon: "#6987a8",
+    far: "#46648a",
+    mid: "#2c476d",
+    near: "#15253f",
+    light: "#ffe2a0",
+    accent: "#e6ecf5",
+  },
+  helping: {
+    sky: "#3a2a6e",
+    horizon: "#c98bbd",
+    far: "#8660a6",
+    mid: "#573f88",
+    near: "#261b4a",
+    light: "#ffdc94",
+    accent: "#f09a7c",
+  },
+  other: {
+    sky: "#4a82cf",
+    horizon: "#ffe0bd",
+    far: "#9db4dd",
+    mid: "#5f83c0",
+    near: "#2f4f8c",
+    light: "#fff7e3",
+    accent: "#cfdcf3",
+  },
+} satisfies Record<string, CoverPalette>;
