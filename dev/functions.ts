@@ -4,4 +4,5 @@ import { connectServices } from "./adminServices";
 
 const services = connectServices(addressesFrom(Number(process.env.PORCHLIGHT_APP_PORT)));
 
-export const { api, sendMessage, screenHeldMessage, followPreferences } = createFunctions(services);
+export const { api, sendMessage, screenHeldMessage, followPreferences, fileResource } =
+  createFunctions(services);

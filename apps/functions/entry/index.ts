@@ -53,10 +53,13 @@ const services: Services = {
 
 const options = { region, secrets: [mailboxSecret, relaySecret] };
 
-export const { api, sendMessage, screenHeldMessage, followPreferences } = createFunctions(services, {
-  ...options,
-  warmSenders,
-});
+export const { api, sendMessage, screenHeldMessage, followPreferences, fileResource } = createFunctions(
+  services,
+  {
+    ...options,
+    warmSenders,
+  },
+);
 
 const settle = (): Promise<void> => runInBackground(services, "deadlines", settleDue);
 

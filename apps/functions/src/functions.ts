@@ -1,8 +1,9 @@
-import { onDocumentCreated, onDocumentUpdated } from "firebase-functions/firestore";
+import { onDocumentCreated, onDocumentUpdated, onDocumentWritten } from "firebase-functions/firestore";
 import { onCall } from "firebase-functions/https";
 import type { GlobalOptions } from "firebase-functions/options";
 import { answerCall } from "./answerCall";
 import { deliverHeld } from "./chat/deliver";
+import { fileResource } from "./content/fileResource";
 import { withErrands } from "./errands";
 import { apiHandlers, sendHandlers } from "./handlers";
 import { logFailure } from "./log";
@@ -35,7 +36,7 @@ export async function runInBackground(
 export function createFunctions(
   services: Services,
   { warmSenders, ...options }: FunctionOptions = {},
-): Record<"api" | "sendMessage" | "screenHeldMessage" | "followPreferences", unknown> {
+): Record<"api" | "sendMessage" | "screenHeldMessage" | "followPreferences" | "fileResource", unknown> {
   return {
     api: onCall(options, (request) => answerCall(services, apiHandlers, request)),
     sendMessage: onCall({ ...options, minInstances: warmSenders ?? 0 }, (request) =>
@@ -45,6 +46,9 @@ export function createFunctions(
       { ...options, document: "chats/{chatId}/held/{id}", retry: true },
       ({ params }) =>
         runInBackground(services, "held message", (scoped) => deliverHeld(scoped, params.chatId, params.id)),
+    ),
+    fileResource: onDocumentWritten({ ...options, document: "resources/{id}", retry: true }, ({ params }) =>
+      runInBackground(services, "filing a resource", (scoped) => fileResource(scoped, params.id)),
     ),
     followPreferences: onDocumentUpdated(
       { ...options, document: "users/{uid}", retry: true },

@@ -3,6 +3,7 @@ import { nameKey } from "./spelling";
 
 const otherNames = new Map([
   ["author", "authorcredential"],
+  ["campus", "campusid"],
   ["credential", "authorcredential"],
 ]);
 
