@@ -57,7 +57,7 @@ const resources = {
     kind: "other",
     description: "Emergency funds, absences and anything you don’t know who to ask about.",
     phone: "608-555-0160",
-    url: "mailto:dean@lakeview.example",
+    url: "https://lakeview.example/dean",
     hours: "Mon-Fri 09:00-16:30",
     pinned: false,
   },

@@ -1,4 +1,4 @@
-import { parsePhone } from "@porchlight/domain/resourceForm";
+import { parsePhone, parseWebAddress } from "@porchlight/domain/resourceForm";
 
 export type Contact =
   | { kind: "call"; number: string }
@@ -34,7 +34,8 @@ export function linkOfContact(contact: Contact): string | null {
 export function contactOfLink(typed: string): Contact | null {
   const link = typed.trim();
   if (isWebLink(link)) return { kind: "web", url: link };
-  if (/^([a-z\d-]+\.)+[a-z]{2,}([/?#]\S*)?$/i.test(link)) return { kind: "web", url: `https://${link}` };
+  const url = parseWebAddress(link);
+  if (url) return { kind: "web", url };
   if (/^[^\s@:/]+@[^\s@:/]+$/.test(link)) return { kind: "mail", address: link };
 
   const [, scheme = "", target = "", options = ""] = /^(\w+):\/*([^?&]+)(.*)$/.exec(link) ?? [];

@@ -113,8 +113,8 @@ export function CoinJar({ far, mid, near, light, accent, glow }: SceneColors): R
       <Path d="M0 124q90-40 200-6t200-2 200-4v88H0z" fill={far} />
       <Path d="M0 150q140-30 300-14t300-2v66H0z" fill={mid} />
       <Pine x={116} y={142} scale={0.75} fill={mid} />
-      <Pine x={470} y={146} scale={0.9} fill={mid} />
-      <Pine x={502} y={146} scale={0.6} fill={mid} />
+      <Pine x={470} y={150} scale={0.9} fill={mid} />
+      <Pine x={502} y={148} scale={0.6} fill={mid} />
       <Path d="M0 184q300-26 600 0v16H0z" fill={near} />
       <Path
         d="M276 98v6c-8 4-12 10-12 18v40q0 11 11 11h50q11 0 11-11v-40c0-8-4-14-12-18v-6z"
