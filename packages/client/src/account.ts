@@ -1,6 +1,6 @@
 import { type Activity, activitySchema } from "@porchlight/domain/activity";
 import { type Preferences, type UserRecord, userRecordSchema } from "@porchlight/domain/user";
-import { arrayRemove, arrayUnion, doc, runTransaction } from "firebase/firestore";
+import { arrayRemove, arrayUnion, doc, runTransaction, updateDoc } from "firebase/firestore";
 import type { Client } from "./client";
 import { watchDocument, type Watcher } from "./documents";
 

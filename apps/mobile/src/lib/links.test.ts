@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { isOpenableLink, linkOfContact } from "./links";
+import { contactOfLink, isOpenableLink, linkOfContact } from "./links";
 
 test.each(["https://a.example", " HTTP://a.example", "tel:988", "SMS:741741", "mailto:a@b.example"])(
   "%j opens",
@@ -37,5 +37,31 @@ test("a text's word stays in its body", () => {
       expect([...searchParams]).toEqual([["body", word]]);
     }),
     { seed: 1 },
+  );
+});
+
+test.each([
+  ["https://a.example/b?c=d", { kind: "web", url: "https://a.example/b?c=d" }],
+  [" www.a.example/help", { kind: "web", url: "https://www.a.example/help" }],
+  ["TEL:%2B44%20116%20123", { kind: "call", number: "+44 116 123" }],
+  ["sms:741741?&body=HOME", { kind: "text", number: "741741", word: "HOME" }],
+  ["mailto:dean@a.example?subject=Hi", { kind: "mail", address: "dean@a.example" }],
+  ["dean@a.example", { kind: "mail", address: "dean@a.example" }],
+  ["javascript:alert(1)", null],
+  ["javascript://a.example/%0aalert(1)", null],
+  ["porchlight://chat", null],
+  ["/settings", null],
+  ["tel:", null],
+])("the typed link %j reaches %j", (link, contact) => expect(contactOfLink(link)).toEqual(contact));
+
+test("no typed link leads to a scheme that may not open", () => {
+  const scheme = fc.constantFrom("", "tel:", "sms:", "mailto:", "javascript:", "data:", "file://", "//");
+  fc.assert(
+    fc.property(scheme, fc.oneof(fc.string(), fc.domain(), fc.webUrl()), (start, rest) => {
+      const contact = contactOfLink(start + rest);
+      const link = contact && linkOfContact(contact);
+      expect(link === null || isOpenableLink(link)).toBe(true);
+    }),
+    { seed: 1, numRuns: 500 },
   );
 });

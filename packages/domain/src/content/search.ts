@@ -6,6 +6,9 @@ const MOST_WORDS = 12;
 /** What a word is worth in the title, in the rest of the listing and in the body. */
 const weights = [9, 3, 1];
 
+/** Between the parts of a typed word, so that "e-mail" also finds "email". */
+const PUNCTUATION = "[!-/:-@[-`{-~\u2010-\u2027]*";
+
 const searchable = new WeakMap<ShelvedArticle, string[]>();
 
 function textsOf(article: ShelvedArticle): string[] {
@@ -26,8 +29,8 @@ export function prepareSearch(articles: ShelvedArticle[]): void {
 
 function patternsOf(query: string): RegExp[] {
   return query
-    .split(/[\s,;]+/)
-    .map((typed) => wordsOf(typed.slice(0, 100)).join(String.raw`\W?`))
+    .split(/[\s,;，。、]+/)
+    .map((typed) => wordsOf(typed.slice(0, 100)).join(PUNCTUATION))
     .filter(Boolean)
     .slice(0, MOST_WORDS)
     .map((word) => new RegExp(/^\w/.test(word) ? String.raw`\b${word}` : word));

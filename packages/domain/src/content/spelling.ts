@@ -1,4 +1,4 @@
-// Letters that NFD leaves whole, and marks that are typed in several ways.
+// Letters that NFD leaves whole, and the underscore, which a regular expression takes for a letter.
 const plainForms: Record<string, string> = {
   ß: "ss",
   æ: "ae",
@@ -8,6 +8,7 @@ const plainForms: Record<string, string> = {
   đ: "d",
   ı: "i",
   ς: "σ",
+  _: "-",
 };
 
 /** Text without case, accents or apostrophes. */
@@ -15,12 +16,12 @@ export function plainText(text: string): string {
   return text
     .toLowerCase()
     .normalize("NFD")
-    .replace(/[\u0300-\u036f]|['‘’ʼßæœøłđıς]/g, (character) => plainForms[character] ?? "");
+    .replace(/[\u0300-\u036f]|['‘’ʼßæœøłđıς_]/g, (character) => plainForms[character] ?? "");
 }
 
 /** The runs of letters and digits in plain text. */
 export function wordsOf(text: string): string[] {
-  return plainText(text).match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
+  return plainText(text).match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}]*/gu) ?? [];
 }
 
 /** The same for every way of typing a name: "Hard times", "hard-times " and "HARD_TIMES". */
