@@ -1,7 +1,5 @@
 import { DAY_MS, HOUR_MS } from "@porchlight/domain/limits";
-import { loadStudent } from "@porchlight/functions/account/student";
-import { commit } from "@porchlight/functions/commit";
-import { addToHistory } from "@porchlight/functions/profile/creditHelper";
+import { giveHistory } from "../../history";
 import { sampleAccounts } from "../../samples";
 import type { SeedTools } from "../seed";
 
@@ -21,11 +19,9 @@ const chats: [daysAgo: number, topicId: string, seconds: number][] = [
 
 export default async function seedHelpingHistory({ services, signIn }: SeedTools): Promise<void> {
   const { uid } = await signIn(sampleAccounts.helper);
-  await commit(services, async (change) => {
-    const { user } = await loadStudent(change, uid);
-    for (const [daysAgo, topicId, seconds] of chats) {
-      const endedAt = change.now - daysAgo * DAY_MS - HOUR_MS;
-      addToHistory(change, user, `sample-${daysAgo}`, { topicId, endedAt, seconds });
-    }
-  });
+  await giveHistory(
+    services,
+    uid,
+    chats.map(([daysAgo, topicId, seconds]) => ({ agoMs: daysAgo * DAY_MS + HOUR_MS, topicId, seconds })),
+  );
 }

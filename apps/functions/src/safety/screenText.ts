@@ -58,8 +58,10 @@ export async function screenText(db: Firestore, campusId: string, text: string):
 
 /** Called as a chat starts, so it also warms this function and its caches for the first message. */
 export const screenLists: Handler<"screenLists"> = async ({ db }, { uid }, { chatId }) => {
-  const sender = (await collectionsOf(db).senders(chatId).doc(uid).get()).data();
-  if (!sender) throw new Refusal("chat_over");
+  const store = collectionsOf(db);
+  const [seat, user] = await Promise.all([store.senders(chatId).doc(uid).get(), store.users.doc(uid).get()]);
+  const sender = seat.data();
+  if (!sender || user.data()?.status === "deleted") throw new Refusal("chat_over");
   const { keywords, readable } = await listsFor(db, sender.campusId);
   return { keywords, readable };
 };
