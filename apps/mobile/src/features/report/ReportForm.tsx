@@ -18,6 +18,7 @@ import { TextField } from "@/components/TextField";
 import { useToast } from "@/components/useToast";
 import { reportAndLeave } from "@/features/chat/messenger";
 import { SafetyCard } from "@/features/chat/SafetyCard";
+import { OfferBanner } from "@/features/matching/offer/OfferBanner";
 import { goBack } from "@/lib/goBack";
 import { reasonOptions } from "./reasons";
 
@@ -77,6 +78,7 @@ export function ReportForm({ chat, live, reported }: Props): ReactNode {
       back={back}
       footer={
         <>
+          <OfferBanner />
           <InlineError
             message={
               send.error

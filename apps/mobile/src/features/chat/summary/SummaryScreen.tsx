@@ -11,6 +11,7 @@ import { ListRow } from "@/components/ListRow";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { HelperWrapUp } from "@/features/profile/HelperWrapUp";
+import { OfferBanner } from "@/features/matching/offer/OfferBanner";
 import { useOnline } from "@/lib/useOnline";
 import { Leave } from "../Leave";
 import { queueQuietly } from "../messenger";
@@ -35,10 +36,13 @@ function EndedChat({ summary }: { summary: SummaryView }): ReactNode {
       back={false}
       gap="xl"
       footer={
-        <Button
-          label="Done"
-          onPress={() => queueQuietly("dismissSummary", { chatId: summary.id }, { dismissed: true })}
-        />
+        <>
+          <OfferBanner />
+          <Button
+            label="Done"
+            onPress={() => queueQuietly("dismissSummary", { chatId: summary.id }, { dismissed: true })}
+          />
+        </>
       }
     >
       {!online && (
