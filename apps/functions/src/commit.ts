@@ -1,3 +1,4 @@
+import { groupBy } from "es-toolkit";
 import { logFailure } from "./log";
 import { offerNext, serveWaiting } from "./matching/offers";
 import type { Services } from "./services";
@@ -8,7 +9,8 @@ export async function commit<Result>(services: Services, step: Step<Result>): Pr
   const { result, change } = await attempt(services, step);
   try {
     for (const request of change.rematch.requests) await offerNext(services, request);
-    for (const helper of change.rematch.helpers) await serveWaiting(services, helper);
+    const freed = groupBy([...change.rematch.helpers], (helper) => helper.campusId);
+    for (const [campusId, helpers] of Object.entries(freed)) await serveWaiting(services, campusId, helpers);
   } catch (error) {
     // The step stands, and every waiting request has a deadline at which it is tried again.
     logFailure("matching", error);

@@ -1,7 +1,9 @@
 import { limits } from "@porchlight/domain/limits";
 import { type ChatRequest, helperKeys, suits } from "@porchlight/domain/matching";
 import type { User } from "@porchlight/domain/user";
+import { chunk, uniq } from "es-toolkit";
 import { findStudent } from "../account/student";
+import { setDeadline } from "../deadlines/setDeadline";
 import type { Services } from "../services";
 import { attempt } from "../store/attempt";
 import type { Change } from "../store/change";
@@ -10,7 +12,8 @@ import { eachDocument } from "../store/pages";
 import { areKeptApart } from "./blocks";
 import { rankedHelperIds } from "./candidates";
 import { refreshRoster } from "./roster";
-import { setDeadline } from "../deadlines/setDeadline";
+
+const MOST_IN_ONE_FILTER = 30;
 
 /** The index only suggests a helper: their own documents decide, in the write that claims them. */
 async function claim(
@@ -53,19 +56,28 @@ export async function offerNext(services: Services, request: ChatRequest): Promi
   return null;
 }
 
-/** Tries the waiting requests that a newly free helper suits, oldest first, until the helper is taken. */
-export async function serveWaiting(services: Services, helper: User): Promise<void> {
+/**
+ * Tries the waiting requests that newly free helpers suit, oldest first, until those helpers are taken.
+ * The two whom a chat frees share one pass, or a newer request could take the only one who suits an older.
+ */
+export async function serveWaiting(services: Services, campusId: string, helpers: User[]): Promise<void> {
   const store = collectionsOf(services.db);
   const waiting = store.requests
-    .where("campusId", "==", helper.campusId)
+    .where("campusId", "==", campusId)
     .where("state", "==", "pending")
-    .where("topicId", "in", helper.topics)
     .orderBy("createdAt");
-  const keys = helperKeys(helper);
-  for await (const doc of eachDocument(waiting, 10)) {
-    if (!suits(doc.data(), helper.authId, keys)) continue;
-    if ((await offerNext(services, doc.data())) === helper.authId) return;
-    const entry = await store.roster.doc(helper.authId).get();
-    if (!entry.data()?.keys.length) return;
+  const free = new Map(helpers.map((helper) => [helper.authId, helperKeys(helper)]));
+
+  for (const topics of chunk(uniq(helpers.flatMap((helper) => helper.topics)), MOST_IN_ONE_FILTER)) {
+    for await (const doc of eachDocument(waiting.where("topicId", "in", topics), 10)) {
+      const request = doc.data();
+      const suited = [...free].filter(([uid, keys]) => suits(request, uid, keys));
+      if (suited.length === 0) continue;
+      const chosen = await offerNext(services, request);
+      for (const [uid] of suited) {
+        if (uid === chosen || !(await store.roster.doc(uid).get()).data()?.keys.length) free.delete(uid);
+      }
+      if (free.size === 0) return;
+    }
   }
 }
