@@ -24,6 +24,7 @@ export function AlertKeeper(): null {
   // As a query, this is retried and runs again on reconnecting or returning to the app.
   useQuery({
     queryKey: ["alerts", "device", uid, phase, permission],
+    networkMode: "offlineFirst",
     staleTime: 0,
     queryFn: permission ? catchUp : skipToken,
   });

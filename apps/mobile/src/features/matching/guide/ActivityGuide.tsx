@@ -11,8 +11,8 @@ import { nextStop } from "./nextStop";
 function openAlert({ kind, id }: AlertSubject): void {
   const { user, activity } = useSession.getState();
   if (kind === "emergency" && user?.role === "moderator") router.navigate("/moderation");
-  else if (kind !== "offer" && kind !== "matched") return;
-  else if (activity?.chat) router.navigate("/chat");
+  if (kind !== "offer" && kind !== "matched") return;
+  if (activity?.chat) router.navigate("/chat");
   else if (kind === "offer") router.navigate({ pathname: "/offer", params: { id } });
 }
 
@@ -31,18 +31,20 @@ export function ActivityGuide(): null {
   const requestId = useSession(({ activity }) => activity?.request?.id);
   const waiting = useSession(({ activity }) => activity?.request?.state === "waiting");
   const visited = useRef(new Set<string>());
+  const lastPath = useRef(path);
   const awaitedId = useRef<string>(undefined);
 
   useEffect(() => {
     if (waiting) awaitedId.current = requestId;
     const expiredId = !waiting && requestId === awaitedId.current ? requestId : undefined;
-    const stop = nextStop({ path, chatId, summaryId, offerId, expiredId }, visited.current);
+    const previousPath = lastPath.current;
+    lastPath.current = path;
+    const stop = nextStop({ path, previousPath, chatId, summaryId, offerId, expiredId }, visited.current);
     if (!stop) return;
     visited.current.add(stop.key);
-    if (stop.how === "stay") return;
+    if (!stop.how) return;
     Keyboard.dismiss();
-    if (stop.how === "replace") router.replace(stop.href);
-    else router.navigate(stop.href);
+    router[stop.how](stop.href);
   }, [chatId, offerId, path, requestId, summaryId, waiting]);
 
   useAnnounced("offer", offerId);

@@ -3,7 +3,7 @@ import type { OfferView } from "@porchlight/domain/activity";
 import { limits, MINUTE_MS, SECOND_MS } from "@porchlight/domain/limits";
 import { explain, Refusal } from "@porchlight/domain/refusal";
 import { useMutation } from "@tanstack/react-query";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
@@ -21,6 +21,9 @@ import { Centerpiece } from "../Centerpiece";
 import { hearBack } from "../hearBack";
 import { useRingSize } from "../useRingSize";
 import { OfferOver } from "./OfferOver";
+
+/** The screen opens by itself, so a tap that was meant for the last one must not answer it. */
+const STRAY_TAP_MS = 500;
 
 function OfferRing({ expiresAt }: { expiresAt: number }): ReactNode {
   const whole = limits.offerMs / SECOND_MS;
@@ -44,6 +47,11 @@ export function OpenOffer({ offer }: { offer: OfferView }): ReactNode {
   const online = useOnline();
   const topicLabel = useTopicLabel();
   const timeUp = useHasPassed(offer.expiresAt);
+  const [noticed, setNoticed] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setNoticed(true), STRAY_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
   const { mutate, isPending, variables, error } = useMutation({
     async mutationFn(accept: boolean) {
       await call(client, "answerOffer", { requestId: offer.id, accept });
@@ -56,7 +64,7 @@ export function OpenOffer({ offer }: { offer: OfferView }): ReactNode {
 
   const answer = (accept: boolean): { busy: boolean; disabled: boolean; onPress: () => void } => ({
     busy: isPending && variables === accept,
-    disabled: !online || (isPending && variables !== accept),
+    disabled: !online || !noticed || (isPending && variables !== accept),
     onPress: () => mutate(accept),
   });
   return (

@@ -38,7 +38,8 @@ export function RequestForm(): ReactNode {
   const problem =
     (tried && !topicId && "Pick a topic first.") ||
     (ask.error && explain(ask.error)) ||
-    (refusal && !aboutNote ? refusalText[refusal] : null);
+    // On a small screen, the note and its own error may be out of view.
+    (ask.data?.refusal && (aboutNote ? "Change your note first." : refusalText[ask.data.refusal]));
 
   /** Waiting shows the card for a note that goes through. One that does not must still bring it. */
   function screenHere(): void {
