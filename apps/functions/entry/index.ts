@@ -8,6 +8,7 @@ import { onTaskDispatched } from "firebase-functions/tasks";
 import { settleDue } from "../src/deadlines/settleDue";
 import { createFunctions, runInBackground } from "../src/functions";
 import type { Services } from "../src/services";
+import { relayFrom } from "./push/relay";
 import { createRelayPush } from "./push/relayPush";
 import { createQueueScheduler } from "./queueScheduler";
 
@@ -34,10 +35,7 @@ const services: Services = {
   auth: getAuth(),
   push: createRelayPush(
     () => services,
-    () =>
-      relayUrl.value().trim()
-        ? { url: relayUrl.value(), secret: relaySecret.value(), iosBundleId: appId.value() }
-        : null,
+    () => relayFrom({ url: relayUrl.value(), secret: relaySecret.value(), iosBundleId: appId.value() }),
   ),
   // Outside us-central1 a queue is found only by its full name.
   scheduler: createQueueScheduler(() =>

@@ -1,9 +1,20 @@
 import { SECOND_MS } from "@porchlight/domain/limits";
 import { ALERT_CHANNEL, alertText, type PushDevice, type PushPayload } from "@porchlight/domain/push";
+import { mapValues } from "es-toolkit";
 import { z } from "zod";
 
 /** A relay that speaks gorush's format, in sync mode, behind a proxy that checks the secret. */
 export type Relay = { url: string; secret: string; iosBundleId: string };
+
+/** Null when no relay is set. One that is set wrongly stops the call, and the log names the setting. */
+export function relayFrom(settings: Relay): Relay | null {
+  const { url, secret, iosBundleId } = mapValues(settings, (value) => value.trim());
+  if (!url) return null;
+  if (!/^https:\/\//i.test(url)) throw relayError("PUSH_RELAY_URL_NOT_HTTPS");
+  if (!secret) throw relayError("PUSH_RELAY_SECRET_MISSING");
+  if (!iosBundleId) throw relayError("APP_ID_MISSING");
+  return { url: url.replace(/(\/api\/push)?\/*$/, ""), secret, iosBundleId };
+}
 
 const PATIENCE_MS = 4 * SECOND_MS;
 const DEAD_TOKEN = /Unregistered|NotRegistered|Requested entity was not found/i;
@@ -34,7 +45,7 @@ function notificationFor(relay: Relay, { token, platform }: PushDevice, payload:
 
 /** The log keeps an error's code and drops its message. */
 function relayError(code: string | number): Error {
-  return Object.assign(new Error("The push relay did not deliver."), { name: "RelayError", code });
+  return Object.assign(new Error(`Push relay: ${code}`), { name: "RelayError", code });
 }
 
 export async function postToRelay(
@@ -42,9 +53,9 @@ export async function postToRelay(
   device: PushDevice,
   payload: PushPayload,
 ): Promise<"sent" | "dead token"> {
-  const response = await fetch(`${relay.url.trim().replace(/(\/api\/push)?\/*$/, "")}/api/push`, {
+  const response = await fetch(`${relay.url}/api/push`, {
     method: "POST",
-    headers: { "content-type": "application/json", authorization: `Bearer ${relay.secret.trim()}` },
+    headers: { "content-type": "application/json", authorization: `Bearer ${relay.secret}` },
     body: JSON.stringify({ notifications: [notificationFor(relay, device, payload)] }),
     redirect: "error",
     signal: AbortSignal.timeout(PATIENCE_MS),

@@ -25,7 +25,7 @@ export function AlertKeeper(): null {
   useQuery({
     queryKey: ["alerts", "device", uid, phase, permission],
     networkMode: "offlineFirst",
-    staleTime: 0,
+    staleTime: phase === "guest" ? Infinity : 0,
     queryFn: permission ? catchUp : skipToken,
   });
 

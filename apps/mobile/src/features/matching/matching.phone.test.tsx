@@ -226,3 +226,17 @@ test("a tap that wakes the app waits for a stalled listener, and a stray one ans
   expect(callsTo("answerOffer")).toEqual([{ requestId: "r1", accept: false }]);
   expect(screen).toHavePathname("/");
 });
+
+test("a tap on an old alert says at once that the offer is over", async () => {
+  await openApp();
+  act(() => phone.tap({ kind: "offer", id: "yesterday", expiresAt: Date.now() - 1 }));
+  await pass();
+  expect(screen.getByText("This request is no longer waiting")).toBeOnTheScreen();
+});
+
+test("a push whose offer never comes reconnects the listeners", async () => {
+  await openApp();
+  phone.receive({ kind: "offer", id: "r1" });
+  await pass(4000);
+  expect(reconnectListeners).toHaveBeenCalledTimes(1);
+});

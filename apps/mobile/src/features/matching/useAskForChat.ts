@@ -2,7 +2,6 @@ import { call } from "@porchlight/client/call";
 import type { CallInput, CallResult } from "@porchlight/domain/calls";
 import { useMutation, type UseMutationResult } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
-import { useSession } from "@/features/session/session";
 import { useClient } from "@/providers/services";
 import { hearBack } from "./hearBack";
 
@@ -13,10 +12,13 @@ export function useAskForChat(): UseMutationResult<CallResult<"requestChat">, Er
   const client = useClient();
   return useMutation({
     async mutationFn(ask) {
-      const before = useSession.getState().activity;
       const answer = await call(client, "requestChat", { ...ask, attemptId: randomUUID() });
       const underWay = [null, "already_waiting", "already_chatting"].includes(answer.refusal);
-      if (underWay) await hearBack(client, ({ activity }) => activity !== before);
+      if (underWay)
+        await hearBack(
+          client,
+          ({ activity }) => activity?.request?.state === "waiting" || Boolean(activity?.chat),
+        );
       return answer;
     },
   });

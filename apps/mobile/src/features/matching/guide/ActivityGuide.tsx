@@ -8,12 +8,14 @@ import { useServices } from "@/providers/services";
 import { hearOfOffer } from "../hearBack";
 import { nextStop } from "./nextStop";
 
-function openAlert({ kind, id }: AlertSubject): void {
+function openAlert({ kind, id, expiresAt = Infinity }: AlertSubject, now: number): void {
   const { user, activity } = useSession.getState();
   if (kind === "emergency" && user?.role === "moderator") router.navigate("/moderation");
   if (kind !== "offer" && kind !== "matched") return;
+  // Given an id, Match offer waits to hear of it, which is pointless once it has run out.
+  const params = now < expiresAt ? { id } : {};
   if (activity?.chat) router.navigate("/chat");
-  else if (kind === "offer") router.navigate({ pathname: "/offer", params: { id } });
+  else if (kind === "offer") router.navigate({ pathname: "/offer", params });
 }
 
 function useAnnounced(kind: AlertSubject["kind"], id: string | undefined): void {
@@ -51,7 +53,10 @@ export function ActivityGuide(): null {
   useAnnounced("matched", chat?.side === "seeker" ? chatId : undefined);
 
   // The gateway keeps a tap until someone listens, so one made before sign-in is not lost.
-  useEffect(() => (loaded ? push.onTap(openAlert) : undefined), [loaded, push]);
+  useEffect(
+    () => (loaded ? push.onTap((alert) => openAlert(alert, client.clock.now())) : undefined),
+    [client, loaded, push],
+  );
 
   // The offer itself comes by the listener. A push that beats it by much shows that the listener has stalled.
   useEffect(() => push.onMatchOffer(({ id }) => void hearOfOffer(client, id)), [client, push]);
