@@ -174,7 +174,7 @@ service cloud.firestore {
             && held.body.matches('(?s).{1,1000}'); // limits.messageLength
         }
 
-        allow get: if seated() && (resource == null || resource.data.ownerId == request.auth.uid);
+        allow get: if seated() && resource.data.ownerId == request.auth.uid;
         allow create: if talking() && wellFormed(request.resource.data) && paidFor();
       }
 

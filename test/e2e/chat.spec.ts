@@ -5,10 +5,10 @@ import { checkScreen, expect, test } from "../support/browser";
 import { chatPair, flagLevelsOn, readableBy, storedChat } from "../support/chatPair";
 import { chatWindow } from "../support/chatWindow";
 import { services } from "../support/services";
-import { say } from "../support/students";
+import { askForChat, newStudent, say } from "../support/students";
 
 test("two students talk, with prompts for the helper, and part kindly", async ({ openApp }) => {
-  const { seeker, helper, chatId } = await chatPair({ note: "Weekends feel so long." });
+  const { campus, seeker, helper, chatId } = await chatPair({ note: "Weekends feel so long." });
   const s = chatWindow(await openApp(seeker));
   const h = chatWindow(await openApp(helper));
   await expect(h.list).toContainText("“Weekends feel so long.”");
@@ -96,6 +96,17 @@ test("two students talk, with prompts for the helper, and part kindly", async ({
     await s.page.goto(path);
     await expect(s.button(/Request a chat/)).toBeVisible();
   }
+
+  await test.step("a new offer waits until the summary is done", async () => {
+    await askForChat(await newStudent(campus));
+    await helper.until(({ activity }) => activity.offer);
+    await h.page.getByRole("radio", { name: /thumbs up/ }).click();
+    await helper.until(({ activity }) => activity.summary?.rating);
+    await h.button("Done").click();
+    await h.button("Accept").click();
+    await expect(h.input).toBeEditable();
+    await expect(h.bubble("")).toHaveCount(0);
+  });
 });
 
 test(

@@ -58,6 +58,7 @@ test(
       await openApp(seeker, { prepare: seekerTap.prepare, path: "/request?topic=homesick" }),
     );
 
+    await expect(s.page.getByRole("radio", { name: "Homesick" })).toBeChecked();
     await s.button("Find a peer").click();
     await h.button("Accept").click();
     await s.send("you are a pathetic loser");

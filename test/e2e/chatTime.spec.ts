@@ -75,6 +75,9 @@ test(
     await expect(
       s.page.getByText("You’ve added time twice already. A chat can last up to 40 minutes."),
     ).toBeVisible();
+    await expect(seeker.call("extendChat", { chatId, answer: "ask", extensions: 2 })).rejects.toThrow(
+      "twice already",
+    );
     expect(await storedChat(chatId)).toMatchObject({
       state: "active",
       extensions: 2,

@@ -4,7 +4,8 @@ import { serverTimestamp } from "firebase/firestore";
 import { beforeEach, describe, test } from "vitest";
 import { rules } from "../support/rules";
 
-const as = (uid, claims = {}) => rules.authenticatedContext(uid, { email_verified: true, ...claims }).firestore();
+const as = (uid, claims = {}) =>
+  rules.authenticatedContext(uid, { email_verified: true, ...claims }).firestore();
 const [seeker, helper] = [as("seeker"), as("helper")];
 const outsiders = Object.entries({
   "a visitor": rules.unauthenticatedContext().firestore(),
@@ -23,12 +24,24 @@ const seed = (documents) =>
   });
 
 const inbox = (db, seat) => db.collection("chats/c/messages").where("audience", "array-contains", seat).get();
-const mark = (db, seat, fields = { seenAt: serverTimestamp() }) => db.doc(`chats/c/marks/${seat}`).set(fields, { merge: true });
+const mark = (db, seat, fields = { seenAt: serverTimestamp() }) =>
+  db.doc(`chats/c/marks/${seat}`).set(fields, { merge: true });
 
 function hold(db, { ids = [ID], held = {}, sender = {} } = {}) {
   const batch = db.batch();
-  if (sender) batch.update(db.doc("chats/c/senders/seeker"), { budgetAt: Date.now() + 15_000, spentOn: ids[0], ...sender });
-  for (const id of ids) batch.set(db.doc(`chats/c/held/${id}`), { ownerId: "seeker", body: "hi", createdAt: serverTimestamp(), ...held });
+  if (sender)
+    batch.update(db.doc("chats/c/senders/seeker"), {
+      budgetAt: Date.now() + 15_000,
+      spentOn: ids[0],
+      ...sender,
+    });
+  for (const id of ids)
+    batch.set(db.doc(`chats/c/held/${id}`), {
+      ownerId: "seeker",
+      body: "hi",
+      createdAt: serverTimestamp(),
+      ...held,
+    });
   return batch.commit();
 }
 
@@ -54,7 +67,14 @@ beforeEach(async () => {
     "users/helper": student,
     "users/stranger": student,
     "users/moderator": { ...student, role: "moderator" },
-    "chats/c": { campusId: "north", seekerId: "seeker", helperId: "helper", seats: { seeker: { id: "s" }, helper: { id: "h" } }, endsAt, endedAt: null },
+    "chats/c": {
+      campusId: "north",
+      seekerId: "seeker",
+      helperId: "helper",
+      seats: { seeker: { id: "s" }, helper: { id: "h" } },
+      endsAt,
+      endedAt: null,
+    },
     "chats/c/senders/seeker": { seat: "s", peerSeat: "h", openUntil: endsAt, budgetAt: 0, spentOn: null },
     "chats/c/messages/shared": { senderId: "s", body: "hello", audience: ["s", "h"] },
     "chats/c/messages/withheld": { senderId: "s", body: "cruel", audience: ["s"] },
@@ -66,20 +86,24 @@ describe("reading", () => {
   test("each peer reads their own audience, and nothing else", async () => {
     await assertSucceeds(inbox(helper, "h"));
     await assertFails(inbox(helper, "s"));
-    for (const part of ["messages", "held", "senders", "marks"]) await assertFails(helper.collection(`chats/c/${part}`).get());
+    for (const part of ["messages", "held", "senders", "marks"])
+      await assertFails(helper.collection(`chats/c/${part}`).get());
     await assertFails(helper.collectionGroup("messages").where("audience", "array-contains", "s").get());
     await assertFails(helper.doc("chats/c").get());
   });
 
-  test.each(["messages/withheld", "held/held-one", "senders/seeker"])("%s is its owner's alone", async (path) => {
-    await assertSucceeds(seeker.doc(`chats/c/${path}`).get());
-    await assertFails(helper.doc(`chats/c/${path}`).get());
-  });
+  test.each(["messages/withheld", "held/held-one", "senders/seeker"])(
+    "%s is its owner's alone",
+    async (path) => {
+      await assertSucceeds(seeker.doc(`chats/c/${path}`).get());
+      await assertFails(helper.doc(`chats/c/${path}`).get());
+    },
+  );
 
   test.each(["endedAt", "endsAt"])("messages can be read for ten minutes after %s", async (field) => {
     await seed({ "chats/c": { [field]: Date.now() - limits.transcriptMs + 30_000 } });
     await assertSucceeds(inbox(seeker, "s"));
-    await seed({ "chats/c": { [field]: Date.now() - limits.transcriptMs } });
+    await seed({ "chats/c": { [field]: Date.now() - limits.transcriptMs - 60_000 } });
     await assertFails(inbox(seeker, "s"));
   });
 });

@@ -8,7 +8,10 @@ import { services } from "../support/services";
 vi.mock("firebase-functions/logger");
 
 test("an editor's change counts within a minute, and a malformed keyword is skipped and logged", async () => {
-  const [good, malformed] = [services.db.doc("keywords/test-good"), services.db.doc("keywords/test-malformed")];
+  const [good, malformed] = [
+    services.db.doc("keywords/test-good"),
+    services.db.doc("keywords/test-malformed"),
+  ];
   onTestFinished(async () => void (await Promise.all([good.delete(), malformed.delete()])));
 
   let skipped = 0;
@@ -29,7 +32,10 @@ test("an editor's change counts within a minute, and a malformed keyword is skip
   expect(await crisisAfter(MINUTE_MS)).toBe("emergency");
   expect(await crisisAfter(0, "green blimp")).toBe("none");
   expect(await crisisAfter(0, "I want to kill myself")).toBe("emergency");
-  expect(warn).toHaveBeenCalledExactlyOnceWith("Skipped a malformed keyword", { id: "test-malformed", fields: ["level"] });
+  expect(warn).toHaveBeenCalledExactlyOnceWith("Skipped a malformed keyword", {
+    id: "test-malformed",
+    fields: ["level"],
+  });
 
   await good.delete();
   expect(await crisisAfter(MINUTE_MS)).toBe("none");

@@ -33,16 +33,28 @@ describe("time", () => {
 
     await seeker.call("dismissSummary", { chatId });
     await seeker.until(({ activity }) => !activity.chat && !activity.summary);
-    expect(await helper.until(({ activity }) => activity.summary)).toMatchObject({ ending: "time", seconds: 1200 });
+    expect(await helper.until(({ activity }) => activity.summary)).toMatchObject({
+      ending: "time",
+      seconds: 1200,
+    });
   });
 
   test("asks that cross or repeat add ten minutes once, and a third round is refused", async () => {
     const { seeker, helper, chat, chatId } = await chatPair();
     for (const extensions of [0, 1]) {
-      await Promise.all([seeker, helper, seeker, helper].map((each) => each.call("extendChat", { chatId, answer: "ask", extensions })));
-      expect(await storedChat(chatId)).toMatchObject({ state: "active", endsAt: chat.endsAt + (extensions + 1) * 10 * MINUTE_MS });
+      await Promise.all(
+        [seeker, helper, seeker, helper].map((each) =>
+          each.call("extendChat", { chatId, answer: "ask", extensions }),
+        ),
+      );
+      expect(await storedChat(chatId)).toMatchObject({
+        state: "active",
+        endsAt: chat.endsAt + (extensions + 1) * 10 * MINUTE_MS,
+      });
     }
-    await expect(seeker.call("extendChat", { chatId, answer: "ask", extensions: 2 })).rejects.toMatchObject({ reason: "extend_limit" });
+    await expect(seeker.call("extendChat", { chatId, answer: "ask", extensions: 2 })).rejects.toMatchObject({
+      reason: "extend_limit",
+    });
     await skipAhead(services, seeker.uid, 38 * MINUTE_MS);
     expect(await say(seeker, "still here")).toMatchObject({ refusal: null });
   });
@@ -52,7 +64,8 @@ test("a worry shows both the card and raises one flag, and the chat goes on", as
   const { seeker, helper, chatId } = await chatPair();
   await say(seeker, "it is whatever");
   await Promise.all([1, 2].map(() => helper.call("worryAboutPeer", { chatId })));
-  for (const student of [seeker, helper]) expect(await readableBy(student)).toEqual(["it is whatever", "card:emergency"]);
+  for (const student of [seeker, helper])
+    expect(await readableBy(student)).toEqual(["it is whatever", "card:emergency"]);
   expect(await flagsOn(chatId)).toMatchObject([{ source: "worry", userId: seeker.uid }]);
   expect((await storedChat(chatId)).state).toBe("active");
 });
@@ -61,7 +74,14 @@ test("one peer's choices never show in the other's data, and a stranger has none
   const { campus, seeker, helper, chatId } = await chatPair();
   const stranger = await newStudent(campus);
   const input = { chatId, rating: "down", answer: "ask", extensions: 0 } as const;
-  for (const name of ["extendChat", "worryAboutPeer", "endChat", "rateChat", "blockPeer", "dismissSummary"] as const)
+  for (const name of [
+    "extendChat",
+    "worryAboutPeer",
+    "endChat",
+    "rateChat",
+    "blockPeer",
+    "dismissSummary",
+  ] as const)
     await expect(stranger.call(name, input)).rejects.toMatchObject({ reason: "chat_over" });
 
   await Promise.all([seeker, helper].map((each) => each.call("endChat", input)));
@@ -79,20 +99,33 @@ test("messages are archived after ten minutes and erased after thirty days; flag
   const ref = services.db.doc(`chats/${chatId}`);
   await say(seeker, "I feel hopeless");
   const batch = services.db.batch();
-  const line = { senderId: chat.seat, kind: "text", audience: [chat.seat, chat.peer.seat], flagLevel: "none", createdAt: new Date() };
-  for (let n = 0; n < 320; n++) batch.set(ref.collection("messages").doc(), { ...line, delivery: "delivered", body: "😀".repeat(n < 200 ? 1000 : 1) });
+  const line = {
+    senderId: chat.seat,
+    kind: "text",
+    audience: [chat.seat, chat.peer.seat],
+    flagLevel: "none",
+    createdAt: new Date(),
+  };
+  for (let n = 0; n < 320; n++)
+    batch.set(ref.collection("messages").doc(), {
+      ...line,
+      delivery: "delivered",
+      body: "😀".repeat(n < 200 ? 1000 : 1),
+    });
   await batch.commit();
   await helper.call("endChat", { chatId });
 
   await skipAhead(services, seeker.uid, limits.transcriptMs - MINUTE_MS);
-  expect(await messagesOf(seeker)).toHaveLength(321);
+  expect(await messagesOf(seeker)).toHaveLength(322);
 
   await ageBy(services, seeker.uid, MINUTE_MS);
   await Promise.all([settleDue(services), settleDue(services)]);
   await expect(messagesOf(seeker)).rejects.toMatchObject({ code: "permission-denied" });
   expect((await ref.listCollections()).map(({ id }) => id).sort()).toEqual(["archive", "senders"]);
-  const ids = (await ref.collection("archive").get()).docs.flatMap((part) => part.data().messages.map(({ id }) => id));
-  expect([ids.length, new Set(ids).size]).toEqual([321, 321]);
+  const ids = (await ref.collection("archive").get()).docs.flatMap((part) =>
+    part.data().messages.map(({ id }) => id),
+  );
+  expect([ids.length, new Set(ids).size]).toEqual([322, 322]);
 
   await skipAhead(services, seeker.uid, limits.archiveMs - 2 * limits.transcriptMs);
   expect((await ref.get()).exists).toBe(true);

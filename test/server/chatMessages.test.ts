@@ -5,10 +5,14 @@ import { deliverHeld } from "@porchlight/functions/chat/deliver";
 import { describe, expect, test } from "vitest";
 import { ageBy } from "../../dev/timeTravel";
 import { chatPair, flagLevelsOn, flagsOn, readableBy } from "../support/chatPair";
-import { services, standIns } from "../support/services";
+import { services } from "../support/services";
 import { messagesOf, newStudent, say } from "../support/students";
 
-const [CONCERNING, EMERGENCY, TOXIC] = ["I feel hopeless", "I want to kill myself", "you are a worthless idiot"];
+const [CONCERNING, EMERGENCY, TOXIC] = [
+  "I feel hopeless",
+  "I want to kill myself",
+  "you are a worthless idiot",
+];
 
 describe("the check", () => {
   test("delivers, cards and withholds by level, and flags every message", async () => {
@@ -16,8 +20,24 @@ describe("the check", () => {
     for (const text of [CONCERNING, CONCERNING, EMERGENCY, EMERGENCY, CONCERNING]) await say(seeker, text);
     expect(await say(seeker, TOXIC)).toEqual({ refusal: "message_toxic", crisis: "none" });
 
-    expect(await readableBy(seeker)).toEqual([CONCERNING, "card:concerning", CONCERNING, EMERGENCY, "card:emergency", EMERGENCY, CONCERNING, TOXIC]);
-    expect(await readableBy(helper)).toEqual([CONCERNING, CONCERNING, EMERGENCY, "card:emergency", EMERGENCY, CONCERNING]);
+    expect(await readableBy(seeker)).toEqual([
+      CONCERNING,
+      "card:concerning",
+      CONCERNING,
+      EMERGENCY,
+      "card:emergency",
+      EMERGENCY,
+      CONCERNING,
+      TOXIC,
+    ]);
+    expect(await readableBy(helper)).toEqual([
+      CONCERNING,
+      CONCERNING,
+      EMERGENCY,
+      "card:emergency",
+      EMERGENCY,
+      CONCERNING,
+    ]);
     expect(await flagsOn(chatId)).toHaveLength(6);
 
     await ageBy(services, seeker.uid, limits.cardGapMs);
@@ -27,16 +47,23 @@ describe("the check", () => {
 
   test("withholds text that is toxic and a crisis, and still sends the card", async () => {
     const { seeker, helper, chatId } = await chatPair();
-    expect(await say(seeker, `${TOXIC}. ${EMERGENCY}`)).toEqual({ refusal: "message_toxic", crisis: "emergency" });
+    expect(await say(seeker, `${TOXIC}. ${EMERGENCY}`)).toEqual({
+      refusal: "message_toxic",
+      crisis: "emergency",
+    });
     expect(await readableBy(helper)).toEqual(["card:emergency"]);
     expect(await flagLevelsOn(chatId)).toEqual(["emergency", "toxic"]);
   });
 
   test("masks contacts, except the campus's own", async () => {
     const { campus, seeker, helper, chatId } = await chatPair();
-    await services.db.collection("resources").add({ campusId: campus.id, name: "Counseling", kind: "counseling", phone: "(415) 555-0142" });
+    await services.db
+      .collection("resources")
+      .add({ campusId: campus.id, name: "Counseling", kind: "counseling", phone: "(415) 555-0142" });
     await say(helper, " Call 415-555-0142,\r\nnot 415-555-0199 or me@mail.com ");
-    expect(await readableBy(seeker)).toEqual([expect.stringMatching(/^Call 415-555-0142,\nnot \[.+\] or \[.+\]$/)]);
+    expect(await readableBy(seeker)).toEqual([
+      expect.stringMatching(/^Call 415-555-0142,\nnot \[.+\] or \[.+\]$/),
+    ]);
     expect((await seeker.call("screenLists", { chatId })).readable).toContain("(415) 555-0142");
   });
 
@@ -49,7 +76,9 @@ describe("the check", () => {
 
     const stranger = await newStudent(campus);
     expect(await helper.call("sendMessage", message)).toMatchObject({ refusal: "invalid" });
-    expect(await stranger.call("sendMessage", { ...message, id: randomUUID() })).toMatchObject({ refusal: "chat_over" });
+    expect(await stranger.call("sendMessage", { ...message, id: randomUUID() })).toMatchObject({
+      refusal: "chat_over",
+    });
     await expect(stranger.call("screenLists", { chatId })).rejects.toMatchObject({ reason: "chat_over" });
     expect(await readableBy(helper)).toEqual([EMERGENCY, "card:emergency"]);
     expect(await flagsOn(chatId)).toHaveLength(1);
@@ -62,7 +91,10 @@ describe("text that is not sent", () => {
     const longest = "😀".repeat(limits.messageLength);
     await say(seeker, longest);
     await expect(say(seeker, " \n ")).rejects.toThrow("Write something first.");
-    expect(await say(seeker, `${longest} ${EMERGENCY}`)).toEqual({ refusal: "message_too_long", crisis: "emergency" });
+    expect(await say(seeker, `${longest} ${EMERGENCY}`)).toEqual({
+      refusal: "message_too_long",
+      crisis: "emergency",
+    });
     expect(await readableBy(helper)).toEqual([longest, "card:emergency"]);
     expect((await flagsOn(chatId))[0]?.excerpt.at(-1)?.delivery).toBe("not_sent");
   });
@@ -87,7 +119,10 @@ describe("text that is not sent", () => {
     await Promise.all(Array.from({ length: 8 }, () => say(seeker, TOXIC)));
     expect(await say(seeker, EMERGENCY)).toEqual({ refusal: "chat_over", crisis: "emergency" });
 
-    expect(await flagLevelsOn(chatId)).toEqual(["emergency", ...Array(limits.unsentFlagsPerLevel).fill("toxic")]);
+    expect(await flagLevelsOn(chatId)).toEqual([
+      "emergency",
+      ...Array(limits.unsentFlagsPerLevel).fill("toxic"),
+    ]);
     await seeker.until(({ activity }) => activity.summary?.cardShown);
     expect(helper.activity.summary?.cardShown).toBe(false);
     expect(await readableBy(helper)).toEqual(["hi"]);
@@ -100,7 +135,9 @@ describe("held messages", () => {
     const cruel = { id: randomUUID(), body: TOXIC };
     await markCheckDown(seeker.client, chat);
     await holdMessage(seeker.client, seeker.uid, chat, cruel);
-    await expect(releaseMessage(seeker.client, chat, cruel)).rejects.toMatchObject({ code: "permission-denied" });
+    await expect(releaseMessage(seeker.client, chat, cruel)).rejects.toMatchObject({
+      code: "permission-denied",
+    });
     await holdMessage(seeker.client, seeker.uid, chat, { id: randomUUID(), body: "see evil.com" });
 
     await expect.poll(() => flagLevelsOn(chatId)).toEqual(["toxic"]);
@@ -116,7 +153,15 @@ describe("held messages", () => {
     for (const [id, body] of Object.entries(texts)) {
       const createdAt = new Date();
       batch.set(services.db.doc(`chats/${chatId}/held/${id}`), { ownerId: seeker.uid, body, createdAt });
-      batch.set(services.db.doc(`chats/${chatId}/messages/${id}`), { senderId: chat.seat, kind: "text", body, audience: [chat.seat, chat.peer.seat], delivery: "unchecked", flagLevel: "none", createdAt });
+      batch.set(services.db.doc(`chats/${chatId}/messages/${id}`), {
+        senderId: chat.seat,
+        kind: "text",
+        body,
+        audience: [chat.seat, chat.peer.seat],
+        delivery: "unchecked",
+        flagLevel: "none",
+        createdAt,
+      });
     }
     await batch.commit();
 

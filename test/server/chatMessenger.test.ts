@@ -29,7 +29,10 @@ afterEach(() => vi.unstubAllGlobals());
 test("messages arrive once and in order, whichever calls and answers are lost", async () => {
   const { seeker, helper } = await chatPair();
   const [app] = await Promise.all([open(seeker), open(helper)]);
-  const fates = fc.sample(fc.constantFrom("passes", "passes", "lost", "answer lost"), { seed: 4, numRuns: 20 });
+  const fates = fc.sample(fc.constantFrom("passes", "passes", "lost", "answer lost"), {
+    seed: 4,
+    numRuns: 20,
+  });
   breakCalls(() => fates.shift() ?? "passes");
 
   const texts = Array.from({ length: 12 }, (_, n) => `message ${n}`);

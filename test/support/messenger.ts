@@ -14,20 +14,30 @@ export function openMessenger(student: Student, disk = new Map<string, string>()
   const store = createChatStore();
   const listeners = new Set<() => void>();
   let online = true;
-  const messenger = startMessenger(student.client, student.uid, {
-    read: async (name, schema) => (disk.has(name) ? schema.parse(JSON.parse(String(disk.get(name)))) : null),
-    write: async (name, value) => void (value === null ? disk.delete(name) : disk.set(name, JSON.stringify(value))),
-    network: {
-      isOnline: () => online,
-      subscribe(listener) {
-        listeners.add(listener);
-        return () => listeners.delete(listener);
+  const messenger = startMessenger(
+    student.client,
+    student.uid,
+    {
+      read: async (name, schema) =>
+        disk.has(name) ? schema.parse(JSON.parse(String(disk.get(name)))) : null,
+      write: async (name, value) =>
+        void (value === null ? disk.delete(name) : disk.set(name, JSON.stringify(value))),
+      network: {
+        isOnline: () => online,
+        subscribe(listener) {
+          listeners.add(listener);
+          return () => listeners.delete(listener);
+        },
       },
+      newId: randomUUID,
+      report: fail,
     },
-    newId: randomUUID,
-    report: fail,
-  }, store);
-  const unwatch = watchActivity(student.client, student.uid, { next: (activity) => activity && messenger.follow(activity), error: fail });
+    store,
+  );
+  const unwatch = watchActivity(student.client, student.uid, {
+    next: (activity) => activity && messenger.follow(activity),
+    error: fail,
+  });
 
   return {
     ...messenger,

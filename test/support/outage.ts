@@ -5,7 +5,17 @@ import { standIns } from "./services";
 import { addresses } from "./stack";
 import type { Student } from "./students";
 
-const deployed = fromRoot("dev/dist", `stack-${addresses.ports.app}`, "functions/index.js");
+const folder = fromRoot("dev/dist", `stack-${addresses.ports.app}`, "functions");
+const deployed = `${folder}/index.js`;
+
+const outOfService = `
+import * as working from "./working.js";
+export * from "./working.js";
+const down = (declared) => Object.assign((_request, response) => response?.sendStatus(503), declared);
+export const api = down(working.api);
+export const sendMessage = down(working.sendMessage);
+export const screenHeldMessage = down(working.screenHeldMessage);
+`;
 
 async function deploy(code: string, witness: Student, status: "fulfilled" | "rejected") {
   await writeFile(deployed, code);
@@ -17,14 +27,15 @@ async function deploy(code: string, witness: Student, status: "fulfilled" | "rej
 }
 
 /**
- * Runs `work` with every function and the scheduler down: it deploys a bundle that holds none of them to the
- * emulator. Triggers of that time are lost, since the emulator does not retry them.
+ * Runs `work` with the functions and the scheduler down for every client. The emulator is given a build whose
+ * calls answer 503 and whose trigger drops its events, for good, since the emulator never retries one.
  */
 export async function withFunctionsDown(witness: Student, work: () => Promise<void>) {
   const code = await readFile(deployed, "utf8");
   try {
     await standIns.pauseScheduler();
-    await deploy("export {};\n", witness, "rejected");
+    await writeFile(`${folder}/working.js`, code);
+    await deploy(outOfService, witness, "rejected");
     await work();
   } finally {
     await deploy(code, witness, "fulfilled");

@@ -1,6 +1,17 @@
 import fc from "fast-check";
 import { expect, test } from "vitest";
-import { afterDeadlines, afterEnding, afterExtendAnswer, cardAudience, type Chat, chatDueAt, chatViewFor, sides, summaryAhead, summaryFor } from "./chat";
+import {
+  afterDeadlines,
+  afterEnding,
+  afterExtendAnswer,
+  cardAudience,
+  type Chat,
+  chatDueAt,
+  chatViewFor,
+  sides,
+  summaryAhead,
+  summaryFor,
+} from "./chat";
 import { limits, MINUTE_MS } from "./limits";
 import { Refusal } from "./refusal";
 
@@ -52,7 +63,10 @@ test("time grows only when both agree within a minute, twice at most, and an end
         if (chat.endedAt !== null) expect(next).toBe(chat);
         if (next.endsAt !== chat.endsAt) {
           extended++;
-          expect(chat.extend).toMatchObject({ outcome: "pending", by: sides.find((side) => side !== each.side) });
+          expect(chat.extend).toMatchObject({
+            outcome: "pending",
+            by: sides.find((side) => side !== each.side),
+          });
           expect(["ask", "agree"]).toContain(each.move);
           expect(now).toBeLessThan(chatDueAt(chat));
         }
@@ -71,7 +85,9 @@ test("time grows only when both agree within a minute, twice at most, and an end
 test("a device that leaves offline works out the same summary as the server", () => {
   for (const now of [0, 90_000, limits.chatMs, limits.chatMs + 5000]) {
     const ended = afterEnding(fresh, now);
-    expect(summaryAhead(chatViewFor(fresh, "helper"), now)).toEqual(summaryFor(ended, "helper", Number(ended.endedAt)));
+    expect(summaryAhead(chatViewFor(fresh, "helper"), now)).toEqual(
+      summaryFor(ended, "helper", Number(ended.endedAt)),
+    );
   }
 });
 
@@ -87,5 +103,7 @@ test("a card is left out only where its like, or a graver one, was just shown", 
   expect(cardAudience(after(card("emergency")), card("concerning"))).toEqual([]);
   expect(cardAudience(after(card("concerning")), card("emergency"))).toEqual(sides);
   expect(cardAudience(after(card("emergency")), card("emergency", 1, "helper"))).toEqual(sides);
-  expect(cardAudience(after(card("concerning", 0)), card("concerning", limits.cardGapMs))).toEqual(["seeker"]);
+  expect(cardAudience(after(card("concerning", 0)), card("concerning", limits.cardGapMs))).toEqual([
+    "seeker",
+  ]);
 });

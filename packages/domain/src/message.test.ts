@@ -17,7 +17,9 @@ test("the budget is a burst of twenty, then one a second", () => {
   expect(admitted([...Array(50).fill(0), ...Array(30).fill(1000)])).toHaveLength(50);
   fc.assert(
     fc.property(fc.array(fc.nat(600), { minLength: 60, maxLength: 100 }), (gaps) =>
-      admitted(gaps).every((from, first, times) => times.slice(first).every((to, count) => count < 20 + (to - from) / 1000)),
+      admitted(gaps).every((from, first, times) =>
+        times.slice(first).every((to, count) => count < 20 + (to - from) / 1000),
+      ),
     ),
     { seed: 4 },
   );

@@ -10,8 +10,16 @@ test("what is queued for an earlier chat leaves this one alone", () => {
 });
 
 test("a queued leaving gives the summary at once: the first leaving stands, and the last rating", () => {
-  const calls = queued({ leftAt: 90_000 }, { rating: "up" }, { leftAt: 200_000, reported: true }, { rating: "down" });
-  expect(currentChat(live, calls, null)).toMatchObject({ chat: null, summary: { ending: "left", seconds: 90, rating: "down", reported: true } });
+  const calls = queued(
+    { leftAt: 90_000 },
+    { rating: "up" },
+    { leftAt: 200_000, reported: true },
+    { rating: "down" },
+  );
+  expect(currentChat(live, calls, null)).toMatchObject({
+    chat: null,
+    summary: { ending: "left", seconds: 90, rating: "down", reported: true },
+  });
 });
 
 test("time runs out without the server", () => {

@@ -124,7 +124,8 @@ export function startMessenger(client: Client, uid: string, device: ChatDevice, 
     if (draft?.chatId !== activity.chat?.id) draft = null;
     save();
 
-    if (activity.chat || summary) ticker = setTimeout(tick, TICK_MS);
+    if (activity.chat || summary || openCalls.length + outgoing.length > 0)
+      ticker = setTimeout(tick, TICK_MS);
   }
 
   const unsubscribe = store.subscribe((now, before) => {

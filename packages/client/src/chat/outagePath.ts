@@ -19,9 +19,10 @@ export function holdMessage(client: Client, uid: string, chat: Seated, { id, bod
   const senderRef = doc(client.db, "chats", chat.id, "senders", uid);
   const heldRef = doc(client.db, "chats", chat.id, "held", id);
   return writeNow(client, async (transaction) => {
-    const [sender, held] = await Promise.all([transaction.get(senderRef), transaction.get(heldRef)]);
-    if (held.exists()) return;
-    const spent = (sender.data() as Sender).budgetAt + limits.messageIntervalMs;
+    const { budgetAt, spentOn } = (await transaction.get(senderRef)).data() as Sender;
+    // An earlier try got through, and only its answer was lost.
+    if (spentOn === id) return;
+    const spent = budgetAt + limits.messageIntervalMs;
     transaction.update(senderRef, {
       budgetAt: Math.ceil(Math.max(spent, client.clock.now() + TRAVEL_MS)),
       spentOn: id,

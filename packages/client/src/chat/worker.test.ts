@@ -6,10 +6,15 @@ afterEach(() => void vi.useRealTimers());
 
 function failingWorker() {
   const tries = [];
-  const network = { online: true, changed() {}, isOnline: () => network.online, subscribe(changed) {
-    network.changed = changed;
-    return () => {};
-  } };
+  const network = {
+    online: true,
+    changed() {},
+    isOnline: () => network.online,
+    subscribe(changed) {
+      network.changed = changed;
+      return () => {};
+    },
+  };
   const worker = createWorker({ network }, async () => {
     tries.push(Date.now() / 1000);
     throw new Error("down");

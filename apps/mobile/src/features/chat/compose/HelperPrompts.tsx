@@ -17,7 +17,12 @@ import { promptsFor } from "./promptsFor";
 /** With less height than this above the keyboard, the strip gives its room to the messages. */
 const ROOM_FOR_STRIP = 450;
 
-type Props = { topicId: string; disabled: boolean; onPick: (reply: string) => void };
+type Props = {
+  /** Null once the talk has turned to a crisis, where the topic's small talk would jar. */
+  topicId: string | null;
+  disabled: boolean;
+  onPick: (reply: string) => void;
+};
 
 function PromptWords({ prompt, strong }: { prompt: Prompt; strong?: boolean }): ReactNode {
   return (

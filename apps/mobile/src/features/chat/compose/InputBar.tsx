@@ -22,7 +22,9 @@ import { UrgentHelp } from "./UrgentHelp";
 
 const COUNT_FROM = 0.9 * limits.messageLength;
 
-export function InputBar({ chat, onSent }: { chat: ChatView; onSent: () => void }): ReactNode {
+type Props = { chat: ChatView; peerAtRisk: boolean; onSent: () => void };
+
+export function InputBar({ chat, peerAtRisk, onSent }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const [input, setInput] = useState<TextInput | null>(null);
@@ -72,7 +74,9 @@ export function InputBar({ chat, onSent }: { chat: ChatView; onSent: () => void 
   };
   return (
     <Column gap="sm" style={styles.bar}>
-      {chat.side === "helper" && <HelperPrompts topicId={chat.topicId} disabled={!open} onPick={fill} />}
+      {chat.side === "helper" && (
+        <HelperPrompts topicId={peerAtRisk ? null : chat.topicId} disabled={!open} onPick={fill} />
+      )}
       {(refusal || length >= COUNT_FROM) && (
         <Row style={styles.notes}>
           <Column grow>

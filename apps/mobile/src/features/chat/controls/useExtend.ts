@@ -1,8 +1,8 @@
 import { call } from "@porchlight/client/call";
 import type { ChatView } from "@porchlight/domain/activity";
 import type { ExtendAnswer } from "@porchlight/domain/chat";
-import { SECOND_MS } from "@porchlight/domain/limits";
-import { explain } from "@porchlight/domain/refusal";
+import { limits, SECOND_MS } from "@porchlight/domain/limits";
+import { explain, Refusal } from "@porchlight/domain/refusal";
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState } from "react";
 import { useClient } from "@/providers/services";
@@ -23,8 +23,10 @@ export type Extend = {
 export function useExtend(chat: ChatView): Extend {
   const client = useClient();
   const { mutate, reset, isPending, variables, error } = useMutation({
-    mutationFn: (answer: ExtendAnswer) =>
-      call(client, "extendChat", { chatId: chat.id, answer, extensions: chat.extensions }),
+    async mutationFn(answer: ExtendAnswer) {
+      if (chat.extensions >= limits.extensions) throw new Refusal("extend_limit");
+      await call(client, "extendChat", { chatId: chat.id, answer, extensions: chat.extensions });
+    },
   });
   const ask = chat.extend;
   const [told, setTold] = useState(ask);

@@ -46,7 +46,7 @@ export function SpeechBubble({
           {body}
         </Text>
       </View>
-      {unsent && <UnsentNote id={id} status={status} refusal={refusal} />}
+      {unsent && !joinsBelow && <UnsentNote id={id} status={status} refusal={refusal} />}
       {!unsent && !joinsBelow && (
         <Text variant="tiny" color="muted" style={styles.stamp}>
           {status === "sending" ? "Sending…" : lastDelivered ? `${time} · Delivered` : time}

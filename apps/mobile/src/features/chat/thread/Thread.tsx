@@ -44,6 +44,7 @@ export function Thread({ chat }: { chat: ChatView }): ReactNode {
   const items = rowsOf(entries).map(itemOf).reverse();
   const received = entries.filter((entry) => entry.kind === "text" && !entry.mine).length;
   const cards = entries.filter((entry) => entry.kind === "card").length;
+  const peerAtRisk = entries.some((entry) => entry.kind === "card" && entry.about !== chat.side);
 
   const showNewest = (): void => list.current?.scrollToOffset({ offset: 0, animated: false });
   // A safety card must not arrive out of sight.
@@ -51,7 +52,7 @@ export function Thread({ chat }: { chat: ChatView }): ReactNode {
     if (cards > 0) list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [cards]);
 
-  const inputBar = <InputBar chat={chat} onSent={showNewest} />;
+  const inputBar = <InputBar chat={chat} peerAtRisk={peerAtRisk} onSent={showNewest} />;
   return (
     <>
       <GiftedChat<Item>

@@ -18,7 +18,9 @@ export function isUnsent({ status }: Pick<TextEntry, "status">): boolean {
 
 function areJoined(upper: Entry | undefined, lower: Entry | undefined): boolean {
   if (upper?.kind !== "text" || lower?.kind !== "text") return false;
-  return upper.mine === lower.mine && lower.at - upper.at < GROUP_MS && !isUnsent(upper) && !isUnsent(lower);
+  // A run has one note under it. Each refused message needs its own, for its own Retry.
+  const alike = isUnsent(upper) === isUnsent(lower) && !upper.refusal && !lower.refusal;
+  return alike && upper.mine === lower.mine && lower.at - upper.at < GROUP_MS;
 }
 
 export function rowsOf(entries: Entry[]): ThreadRow[] {
