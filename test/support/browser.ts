@@ -47,7 +47,7 @@ async function watchContext(context: BrowserContext, complaints: string[], devPa
 }
 
 /** Hands the tab the sign-in that `student` got by mail, as if they had signed in there and reloaded. */
-async function copySignIn(page: Page, student: Student) {
+export async function copySignIn(page: Page, student: Student) {
   await page.route(
     "/blank",
     (route) => route.fulfill({ contentType: "text/html", body: '<link rel="icon" href="data:,">' }),

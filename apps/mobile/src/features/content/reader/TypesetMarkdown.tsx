@@ -10,6 +10,12 @@ import { Table, TableCell, TableRow } from "./Table";
 const parser = new MarkdownIt({ html: false, linkify: true });
 // Every link parses, so that one which may not open still reads as its label. `contactOfLink` decides which open.
 parser.validateLink = () => true;
+// The renderer takes a line break for a block, which would cut through the bold text or link around it.
+parser.core.ruler.push("breaks_as_text", ({ tokens }) => {
+  for (const token of tokens.flatMap(({ children }) => children ?? [])) {
+    if (token.type === "hardbreak") Object.assign(token, { type: "text", content: "\n" });
+  }
+});
 
 const contents: RenderFunction = (node, children) => <Fragment key={node.key}>{children}</Fragment>;
 const characters: RenderFunction = (node) => node.content;
@@ -43,8 +49,6 @@ const rules: RenderRules = {
   text_special: characters,
   inline: () => null,
   softbreak: () => " ",
-  // Between two runs of text there is a break already.
-  hardbreak: (_node, _children, parents) => (parents.some(({ type }) => type === "textgroup") ? "\n" : null),
   ...Object.fromEntries(
     (["strong", "em", "s", "code_inline"] as const).map((kind): [string, RenderFunction] => [
       kind,
