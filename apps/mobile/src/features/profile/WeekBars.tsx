@@ -73,6 +73,6 @@ const useStyles = themedStyles(({ colors }) => ({
   week: { flex: 1, gap: space.xs },
   plot: { height: TALLEST + typography.tiny.lineHeight + space.xs },
   bar: { borderRadius: radius.small, backgroundColor: colors.line },
-  earlier: { backgroundColor: artColors.glow, opacity: 0.4 },
+  earlier: { backgroundColor: artColors.glow, opacity: 0.55 },
   current: { backgroundColor: artColors.glow },
 }));

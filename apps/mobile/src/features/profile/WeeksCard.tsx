@@ -17,7 +17,7 @@ export function WeeksCard(): ReactNode {
     <TitledCard
       title={`Last ${limits.helpingWeeks} weeks`}
       // A week off is not pointed out.
-      aside={latest?.chats ? `${minutesFigure(latest.seconds)} min this week` : undefined}
+      aside={latest?.chats ? `${minutesFigure(latest.seconds)} min this week` : "Minutes by week"}
     >
       {weeks.data ? (
         <WeekBars weeks={weeks.data} />
