@@ -3,6 +3,7 @@ import { savePreferences, watchActivity } from "@porchlight/client/account";
 import { watchMessages } from "@porchlight/client/messages";
 import type { ChatView, Side } from "@porchlight/domain/activity";
 import { limits, SECOND_MS } from "@porchlight/domain/limits";
+import { unlessDeleted } from "@porchlight/domain/user";
 import type { Services } from "@porchlight/functions/services";
 import { collectionsOf } from "@porchlight/functions/store/collections";
 import type { Addresses } from "../addresses";
@@ -76,7 +77,7 @@ export function createPracticePeers(
   }
 
   return async (uid, side) => {
-    const student = (await store.users.doc(uid).get()).data();
+    const student = unlessDeleted((await store.users.doc(uid).get()).data());
     if (!student) throw new Error("Finish setting up your profile first.");
     const peer = await peerAt(student.campusId);
     const { chat, request } = peer.activity;
