@@ -93,13 +93,14 @@ test(
     await page.reload();
     await tab(page, "Profile").click();
     await expect(page.getByRole("main")).toContainText(/(?<!\d)0\s*helping minutes/);
+    await expect(page.getByText("Request a chat"), "Home is out of the keyboard's reach").toBeHidden();
   },
 );
 
 test(
   "an unlisted campus is told so, and urgent help needs no account",
   { tag: "@accept-02" },
-  async ({ openApp }) => {
+  async ({ openApp, allowConsole }) => {
     const [listed, closed] = await Promise.all([newCampus(), newCampus({ active: false })]);
     const page = await openApp(null, {
       path: "/sign-in",
@@ -117,6 +118,12 @@ test(
     }
     expect((await readMailbox(addresses)).filter(({ email }) => strangers.includes(email))).toEqual([]);
     await checkScreen(page, "sign-in-unlisted");
+
+    allowConsole(/ERR_INTERNET_DISCONNECTED/, /@firebase\/firestore/);
+    await page.context().setOffline(true);
+    await expect(button(page, "Send sign-in link")).toBeDisabled();
+    await page.context().setOffline(false);
+    await expect(button(page, "Send sign-in link")).toBeEnabled();
 
     await button(page, "Back").click();
     await button(page, "Crisis lines").click();
@@ -140,7 +147,7 @@ test(
     await page.touchscreen.tap(195, 100);
     await expect(page.getByRole("dialog")).toBeHidden();
 
-    await page.goto("/no/such/page");
+    await page.goto("/_sitemap");
     await expect(page).toHaveTitle("Page not found · Porchlight");
     await checkScreen(page, "not-found");
     await button(page, "Go to Home").click();

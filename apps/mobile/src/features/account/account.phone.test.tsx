@@ -132,6 +132,9 @@ test("a crash is reported, keeps the emergency call, and can be retried", async 
   expect(await screen.findByRole("button", { name: "In danger now? Call 911" })).toBeOnTheScreen();
   expect(services.crashReporter.report).toHaveBeenCalledWith(fault);
   logged.mockRestore();
+  await press("button", "Need help right now?");
+  expect(await screen.findByRole("button", { name: "Text 988" })).toBeOnTheScreen();
+  await press("button", "Close");
 
   fault = null;
   await press("button", "Try again");
