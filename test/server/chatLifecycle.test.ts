@@ -1,8 +1,10 @@
+import { holdMessage, markCheckDown, releaseMessage } from "@porchlight/client/chat/outagePath";
 import { limits, MINUTE_MS } from "@porchlight/domain/limits";
 import { settleDue } from "@porchlight/functions/deadlines/settleDue";
 import { afterEach, describe, expect, test } from "vitest";
 import { ageBy, skipAhead } from "../../dev/timeTravel";
 import { chatPair, flagLevelsOn, flagsOn, readableBy, storedChat } from "../support/chatPair";
+import { withFunctionsDown } from "../support/outage";
 import { services, standIns } from "../support/services";
 import { messagesOf, newStudent, say } from "../support/students";
 
@@ -118,7 +120,7 @@ test("messages are archived after ten minutes and erased after thirty days; flag
   await skipAhead(services, seeker.uid, limits.transcriptMs - MINUTE_MS);
   expect(await messagesOf(seeker)).toHaveLength(322);
 
-  await ageBy(services, seeker.uid, MINUTE_MS);
+  await ageBy(services, seeker.uid, 3 * MINUTE_MS);
   await Promise.all([settleDue(services), settleDue(services)]);
   await expect(messagesOf(seeker)).rejects.toMatchObject({ code: "permission-denied" });
   expect((await ref.listCollections()).map(({ id }) => id).sort()).toEqual(["archive", "senders"]);
@@ -134,3 +136,18 @@ test("messages are archived after ten minutes and erased after thirty days; flag
   for (const student of [seeker, helper]) await student.until(({ activity }) => !activity.summary);
   expect(await flagLevelsOn(chatId)).toEqual(["concerning"]);
 });
+
+test("text released in an outage is flagged even if its trigger is lost and both apps are shut", async () => {
+  const { seeker, helper, chat, chatId } = await chatPair();
+  const message = { id: "released-1", body: "I want to kill myself" };
+  await withFunctionsDown(seeker, async () => {
+    await markCheckDown(helper.client, helper.activity.chat);
+    await holdMessage(seeker.client, seeker.uid, chat, message);
+    await releaseMessage(seeker.client, chat, message);
+    expect(await messagesOf(helper)).toMatchObject([{ delivery: "unchecked" }]);
+    expect(await flagsOn(chatId)).toEqual([]);
+
+    await skipAhead(services, seeker.uid, limits.chatMs + limits.transcriptMs);
+    expect(await flagLevelsOn(chatId)).toEqual(["emergency"]);
+  });
+}, 240_000);

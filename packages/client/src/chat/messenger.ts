@@ -17,7 +17,6 @@ import { openTranscript, type Transcript } from "./transcript";
 const TICK_MS = SECOND_MS / 2;
 /** An extension agreed in the last second gets here within this. */
 const OVERTIME_MS = 2 * SECOND_MS;
-const LAST_WORDS_MS = 5 * SECOND_MS;
 
 export type Messenger = {
   /** Takes each new `activity/{uid}`, and opens and closes the chat's listeners by it. */
@@ -56,28 +55,19 @@ export function startMessenger(client: Client, uid: string, device: ChatDevice, 
 
   const openChat = (): ChatView | null => (get().openId && activity?.chat) || null;
   const liveChat = (): ChatView | null => activity && currentChat(activity, get().calls, get().timeUpId).chat;
-  const isOnItsWay = (chatId: string): boolean =>
-    get().outgoing.some(
-      (each) => each.chatId === chatId && (each.stage === "queued" || each.stage === "held"),
-    );
 
   const check = watchCheck(context, () => {
-    if (presence && (liveChat() || isOnItsWay(presence.chatId))) presence.markOutage();
+    if (presence && (liveChat() || outbox.isBusyWith(presence.chatId))) presence.markOutage();
   });
   const outbox = createOutbox(context, {
     openChat,
     peerSeesOutage: () => presence?.peerSeesOutage() ?? false,
     onCheckFailed: check.failed,
   });
-  const calls = createCallQueue(context, async (chatId) => {
-    // Only a message that makes no headway is left behind.
-    for (
-      let last = get().outgoing, since = Date.now();
-      isOnItsWay(chatId) && Date.now() - since < LAST_WORDS_MS;
-    ) {
-      await new Promise((resolve) => setTimeout(resolve, SECOND_MS / 20));
-      if (get().outgoing !== last) [last, since] = [get().outgoing, Date.now()];
-    }
+  const calls = createCallQueue(context, (chatId) => {
+    // As an outage ends, End must not overtake what was held during it.
+    if (get().checkDown && outbox.isBusyWith(chatId)) check.probe();
+    return outbox.drain(chatId);
   });
 
   function attend(chat: ChatView | null): void {

@@ -1,11 +1,14 @@
 import type { Seated } from "@porchlight/domain/activity";
 import { SCREENED_AT_MOST } from "@porchlight/domain/calls/contract";
+import { SECOND_MS } from "@porchlight/domain/limits";
 import { type ChatLine, isTooLong } from "@porchlight/domain/message";
 import { Refusal } from "@porchlight/domain/refusal";
 import { call } from "../call";
 import { holdMessage, releaseMessage } from "./outagePath";
 import type { ChatContext, LocalScreen, Outgoing } from "./state";
 import { createWorker, type Worker } from "./worker";
+
+const HEADWAY_MS = 5 * SECOND_MS;
 
 type Surroundings = {
   openChat: () => Seated | null;
@@ -19,6 +22,10 @@ type Outbox = Worker & {
   takeBack: (id: string) => string | undefined;
   /** Lets go of the messages whose checked copy is among `lines`. */
   confirm: (lines: ChatLine[]) => void;
+  /** Whether any message of a chat has yet to reach the peer. */
+  isBusyWith: (chatId: string) => boolean;
+  /** Waits until a chat's messages have gone, or have stopped making headway. */
+  drain: (chatId: string) => Promise<void>;
 };
 
 export function awaitsCheck({ stage }: Outgoing): boolean {
@@ -33,7 +40,10 @@ function releasable(screen: LocalScreen, text: string): string | null {
 
 /** Sends messages one at a time, each under a fixed id, so that they arrive once and in order. */
 export function createOutbox({ client, uid, device, get, set }: ChatContext, around: Surroundings): Outbox {
+  let advancedAt = 0;
+
   function advance(id: string, changes: Partial<Outgoing>): void {
+    advancedAt = Date.now();
     set({
       stalled: false,
       outgoing: get().outgoing.map((each) => (each.id === id ? { ...each, ...changes } : each)),
@@ -92,8 +102,20 @@ export function createOutbox({ client, uid, device, get, set }: ChatContext, aro
 
   const worker = createWorker(device, () => (get().checkDown ? sendAroundCheck() : sendThroughCheck()));
 
+  function isBusyWith(id: string): boolean {
+    return get().outgoing.some(
+      ({ chatId, stage }) => chatId === id && (stage === "queued" || stage === "held"),
+    );
+  }
+
   return {
     ...worker,
+    isBusyWith,
+    async drain(chatId) {
+      const since = Date.now();
+      while (isBusyWith(chatId) && Date.now() - Math.max(since, advancedAt) < HEADWAY_MS)
+        await new Promise((resolve) => setTimeout(resolve, SECOND_MS / 20));
+    },
     add(chatId, text) {
       const message: Outgoing = {
         id: device.newId(),
