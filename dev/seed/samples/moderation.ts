@@ -3,7 +3,6 @@ import type { CallInput } from "@porchlight/domain/calls";
 import { MINUTE_MS } from "@porchlight/domain/limits";
 import type { CaseAction } from "@porchlight/domain/moderation";
 import type { AvatarId } from "@porchlight/domain/user";
-import { retry } from "es-toolkit";
 import { say, startChat } from "../../chats";
 import { sampleAccounts } from "../../samples";
 import type { Student } from "../../student";
@@ -131,7 +130,5 @@ async function play(tools: SeedTools, moderator: Student, story: Story): Promise
 
 export default async function seedQueue(tools: SeedTools): Promise<void> {
   const moderator = await tools.signIn(sampleAccounts.moderator);
-  // On a busy machine the send function can take longer to start than a send waits.
-  await retry(() => moderator.call("probeCheck", {}), 5);
   await Promise.all(stories.map((story) => play(tools, moderator, story)));
 }

@@ -33,6 +33,18 @@ export function parsePhone(typed: string): string | null {
   return extension ? `${dialed} ext. ${extension}` : dialed;
 }
 
+/** A number, or a word to send and its number: "HOME to 741741". */
+export function splitTextLine(typed: string): { number: string; word?: string } {
+  const [, word, number = typed] = /^(?:text )?(?:["“']?([\w-]+)["”']? )?to (.+)$/i.exec(typed) ?? [];
+  return { number, word };
+}
+
+function parseTextLine(typed: string): string | null {
+  const { word, number } = splitTextLine(typed);
+  const parsed = parsePhone(number);
+  return parsed && word ? `${word} to ${parsed}` : parsed;
+}
+
 /** A web address with its scheme. Null for any other scheme, and for an e-mail or street address. */
 export function parseWebAddress(typed: string): string | null {
   const bare = pasted(typed).replace(/^[<"“]|[>"”.,]+$/g, "");
@@ -60,11 +72,9 @@ function optional(
   });
 }
 
-const number = optional(
-  line("A number", limits.resourceLineLength),
-  parsePhone,
-  "Enter one number, such as (555) 010-0199 or 988. Anything else can go in the description.",
-);
+const number = line("A number", limits.resourceLineLength);
+const notOneNumber =
+  "Enter one number, such as (555) 010-0199 or 988. Anything else can go in the description.";
 
 /** What a moderator types for one of their campus's Resources. */
 export const resourceFormSchema = z
@@ -72,8 +82,8 @@ export const resourceFormSchema = z
     name: line("A name", limits.resourceLineLength).min(1, "Give it the name that students know it by."),
     kind: resourceKindSchema,
     description: optional(line("A description", limits.resourceDescriptionLength)),
-    phone: number,
-    text: number,
+    phone: optional(number, parsePhone, notOneNumber),
+    text: optional(number, parseTextLine, notOneNumber),
     url: optional(
       line("A web address", limits.resourceUrlLength),
       parseWebAddress,

@@ -1,6 +1,7 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import { TabPage } from "@/features/shell/TabsLayout";
 import { TabStrip } from "@/features/shell/TabStrip";
 import { useWide } from "@/lib/useWide";
 import { sections } from "./sections";
@@ -12,6 +13,7 @@ export function SectionTabs(): ReactNode {
     <Tabs
       backBehavior="none"
       screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) =>
         wide ? <View style={{ height: props.insets.bottom }} /> : <TabStrip {...props} items={sections} />
       }

@@ -31,7 +31,7 @@ export function recordOf({ suspended, decidedAt, warnedAt, deleted }: Standing, 
   const times = ["once,", "twice, last"][warnedAt.length - 1] ?? `${warnedAt.length} times, last`;
   return dotted(
     suspended && `Suspended ${dayOf(decidedAt ?? now, now)}`,
-    lastWarning ? `Warned ${times} ${dayOf(lastWarning, now)}` : "No warnings",
+    lastWarning ? `Warned ${times} ${dayOf(lastWarning, now)}` : !suspended && "No warnings",
     deleted && "Account deleted",
   );
 }

@@ -1,29 +1,19 @@
 import type { Resource } from "@porchlight/domain/content";
-import { ChatsCircleIcon } from "phosphor-react-native/src/icons/ChatsCircle";
 import { ClockIcon } from "phosphor-react-native/src/icons/Clock";
-import { FirstAidKitIcon } from "phosphor-react-native/src/icons/FirstAidKit";
-import { HandHeartIcon } from "phosphor-react-native/src/icons/HandHeart";
-import { SirenIcon } from "phosphor-react-native/src/icons/Siren";
 import type { ReactNode } from "react";
 import { Card } from "@/components/Card";
-import { type Glyph, Icon, IconTile } from "@/components/Icon";
+import { Icon, IconTile } from "@/components/Icon";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import { space, type Tone } from "@/theme/tokens";
+import { space } from "@/theme/tokens";
 import { ContactRow } from "./ContactRow";
 import { formatHours, isAlwaysOpen } from "./formatHours";
+import { kindLooks } from "./kindLooks";
 import { contactsOfResource } from "./resourceContacts";
-
-const looks: Record<Resource["kind"], { label: string; icon: Glyph; tone: Tone }> = {
-  emergency: { label: "Emergency", icon: SirenIcon, tone: "alarm" },
-  counseling: { label: "Counseling", icon: ChatsCircleIcon, tone: "action" },
-  health: { label: "Health", icon: FirstAidKitIcon, tone: "live" },
-  other: { label: "Support", icon: HandHeartIcon, tone: "lamp" },
-};
 
 export function ResourceEntry({ resource }: { resource: Resource }): ReactNode {
   const { name, kind, campusId, description, hours } = resource;
-  const { label, icon, tone } = looks[kind];
+  const { label, icon, tone } = kindLooks[kind];
   const hoursColor = hours && isAlwaysOpen(hours) ? "live" : "muted";
   return (
     <Card style={{ marginBottom: space.md }}>

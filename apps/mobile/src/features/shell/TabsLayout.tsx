@@ -7,7 +7,7 @@ import { TabStrip, tabs } from "./TabStrip";
 const unseen = Platform.select<object>({ web: { visibility: "hidden" } });
 
 /** A browser keeps the other tabs behind this one, where the Tab key would still reach them. */
-function TabPage({ children }: { children: ReactNode }): ReactNode {
+export function TabPage({ children }: { children: ReactNode }): ReactNode {
   const focused = useIsFocused();
   return <View style={[{ flex: 1 }, !focused && unseen]}>{children}</View>;
 }

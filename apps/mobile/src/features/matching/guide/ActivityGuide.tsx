@@ -10,7 +10,8 @@ import { nextStop } from "./nextStop";
 
 function openAlert({ kind, id, expiresAt = Infinity }: AlertSubject, now: number): void {
   const { user, activity } = useSession.getState();
-  if (kind === "emergency" && user?.role === "moderator") router.navigate("/moderation");
+  if (kind === "emergency" && user?.role === "moderator")
+    router.navigate({ pathname: "/moderation/item/[id]", params: { id } });
   if (kind !== "offer" && kind !== "matched") return;
   // Given an id, Match offer waits to hear of it, which is pointless once it has run out.
   const params = now < expiresAt ? { id } : {};

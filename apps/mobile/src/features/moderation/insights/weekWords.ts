@@ -14,7 +14,7 @@ export function weekSpan(week: WeekInsight): string {
 }
 
 function waitOf(seconds: number): string {
-  return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
+  return seconds < 120 ? `${seconds} s` : `${(seconds / 60).toFixed(1)} min`;
 }
 
 /** A week's four figures. Null is hidden. */

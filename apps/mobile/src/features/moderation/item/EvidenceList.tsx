@@ -7,17 +7,12 @@ import { ListGroup } from "@/components/ListGroup";
 import { Text } from "@/components/Text";
 import { reasonLabels } from "@/features/report/reasons";
 import { space } from "@/theme/tokens";
-import { levelTags, nameIn } from "../queue/caseSummary";
+import { nameIn } from "../queue/caseSummary";
 import { counted, dotted, momentOf } from "../wording";
-import { type FlagGroup, groupFlags } from "./evidence";
+import { groupFlags } from "./evidence";
+import { MarkedWords } from "./MarkedWords";
 
-function describeFlags({ latest, count, terms }: FlagGroup, name: string): string {
-  if (latest.source === "worry") return `${name}’s peer is worried about them.`;
-  const place = counted(count, latest.source === "note" ? "request note" : "message");
-  return `${place} from ${name} matched ${terms.map((term) => `“${term}”`).join(", ")}`;
-}
-
-function Entry({ heading, children }: { heading: string; children: string }): ReactNode {
+function Entry({ heading, children }: { heading: string; children: ReactNode }): ReactNode {
   return (
     <Column gap="xxs" style={{ paddingHorizontal: space.lg, paddingVertical: space.md }}>
       <Text variant="caption" color="muted">
@@ -30,7 +25,7 @@ function Entry({ heading, children }: { heading: string; children: string }): Re
 
 type Props = { file: CaseFile; now: number; onCloseChat?: () => void };
 
-/** Why an item is in the queue. */
+/** Why an item is in the queue: each report, and the latest words behind each kind of flag. */
 export function EvidenceList({ file: { item, flags, reports }, now, onCloseChat }: Props): ReactNode {
   return (
     <ListGroup>
@@ -48,14 +43,16 @@ export function EvidenceList({ file: { item, flags, reports }, now, onCloseChat 
             {details ?? "They added no details."}
           </Entry>
         ))}
-      {groupFlags(flags).map((group) => {
-        const { userId, level, source, createdAt } = group.latest;
+      {groupFlags(flags).map(({ latest: { userId, level, source, excerpt, createdAt }, count, terms }) => {
+        const line = source === "worry" ? undefined : excerpt.at(-1);
+        const heading = dotted(
+          `${counted(count, `${level} flag`)} on ${nameIn(item, userId)}`,
+          terms.map((term) => `“${term}”`).join(", "),
+          momentOf(createdAt, now),
+        );
         return (
-          <Entry
-            key={userId + level + source}
-            heading={dotted(`${levelTags[level].label} flag`, momentOf(createdAt, now))}
-          >
-            {describeFlags(group, nameIn(item, userId))}
+          <Entry key={userId + level + source} heading={heading}>
+            {line ? <MarkedWords line={line} /> : "Their peer chose “I’m worried about them”."}
           </Entry>
         );
       })}

@@ -7,7 +7,8 @@ import { useTopicLabel } from "@/features/session/useTopics";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space } from "@/theme/tokens";
 import { dotted } from "../wording";
-import { runsOf, type TranscriptLine, transcriptOf } from "./evidence";
+import { type TranscriptLine, transcriptOf } from "./evidence";
+import { MarkedWords } from "./MarkedWords";
 
 const fates: Record<TranscriptLine["delivery"], string | null> = {
   delivered: null,
@@ -49,15 +50,7 @@ export function TranscriptExcerpt({ file, userId }: { file: CaseFile; userId: st
                 {dotted(author?.username, line.isNote && "request note", fates[line.delivery])}
               </Text>
               <Text selectable>
-                {runsOf(line).map(({ text, marked }, at) =>
-                  marked ? (
-                    <Text key={at} strong style={styles.mark}>
-                      {text}
-                    </Text>
-                  ) : (
-                    text
-                  ),
-                )}
+                <MarkedWords line={line} />
               </Text>
             </Column>
           </Fragment>
@@ -80,5 +73,4 @@ const useStyles = themedStyles(({ colors, tints }) => ({
   peer: { alignSelf: "flex-end" },
   flagged: { backgroundColor: tints.lamp },
   withheld: { backgroundColor: tints.alarm },
-  mark: { textDecorationLine: "underline" },
 }));

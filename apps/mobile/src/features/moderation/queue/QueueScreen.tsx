@@ -81,12 +81,14 @@ export function QueueScreen(): ReactNode {
           )}
           {queue.showMore && <Button label="Show more" variant="second" onPress={queue.showMore} />}
         </ScrollView>
-        {wide && shownId && (
-          <ItemPane
-            key={shownId}
-            caseId={shownId}
-            next={nextId ? { label: "Next item", onPress: () => setShownId(nextId) } : undefined}
-          />
+        {shownId && (
+          <Column grow style={!wide && styles.away}>
+            <ItemPane
+              key={shownId}
+              caseId={shownId}
+              next={nextId ? { label: "Next item", onPress: () => setShownId(nextId) } : undefined}
+            />
+          </Column>
         )}
         {wide && !shownId && (
           <Column align="center" justify="center" grow>
@@ -100,5 +102,7 @@ export function QueueScreen(): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   side: { flexGrow: 0, flexShrink: 0, width: LIST_WIDTH, borderRightWidth: 1, borderColor: colors.line },
+  // Hidden rather than closed, so that turning a tablet keeps the moderator's place.
+  away: { display: "none" },
   list: { flexGrow: 1, gap: space.md, padding: space.lg },
 }));

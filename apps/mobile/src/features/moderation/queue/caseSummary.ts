@@ -6,7 +6,7 @@ import { counted, dotted } from "../wording";
 
 type Tag = { label: string; tone: Tone };
 
-export const levelTags = {
+const levelTags = {
   emergency: { label: "Emergency", tone: "alarm" },
   concerning: { label: "Concerning", tone: "action" },
   toxic: { label: "Toxic", tone: "muted" },

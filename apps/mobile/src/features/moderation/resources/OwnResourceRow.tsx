@@ -11,9 +11,9 @@ import { IconAction } from "@/components/IconAction";
 import { Row } from "@/components/Layout";
 import { ListRow } from "@/components/ListRow";
 import { useToast } from "@/components/useToast";
+import { kindLooks } from "@/features/resources/kindLooks";
 import { space } from "@/theme/tokens";
 import { dotted } from "../wording";
-import { kindLooks } from "./kinds";
 import { useResourceChange } from "./useResourceChange";
 
 export function OwnResourceRow({ resource, onEdit }: { resource: Resource; onEdit: () => void }): ReactNode {
@@ -70,5 +70,5 @@ export function OwnResourceRow({ resource, onEdit }: { resource: Resource; onEdi
 const styles = StyleSheet.create({
   // On a phone the actions drop to a line of their own.
   words: { flexGrow: 1, flexBasis: 260 },
-  actions: { paddingHorizontal: space.sm },
+  actions: { paddingHorizontal: space.sm, paddingVertical: space.xs },
 });

@@ -15,10 +15,18 @@ import { Row } from "@/components/Layout";
 import { Sheet } from "@/components/Sheet";
 import { TextField } from "@/components/TextField";
 import { useToast } from "@/components/useToast";
-import { kindLooks } from "./kinds";
+import { kindLooks } from "@/features/resources/kindLooks";
 import { useResourceChange } from "./useResourceChange";
 
-type TextName = Exclude<keyof ResourceForm, "kind" | "pinned">;
+const labels = {
+  name: "Name",
+  phone: "Phone number",
+  text: "Number for texts",
+  url: "Website",
+  hours: "Hours",
+  description: "Description",
+};
+type TextName = keyof typeof labels;
 
 function formOf(resource?: Resource): ResourceForm {
   return {
@@ -59,8 +67,9 @@ export function ResourceEditor({
     if (issues.length === 0 && !save.isPending) save.mutate();
   }
 
-  function field(name: TextName): Partial<ComponentProps<typeof TextField>> {
+  function field(name: TextName): ComponentProps<typeof TextField> {
     return {
+      label: labels[name],
       value: form[name],
       onChangeText: (text) => setForm((earlier) => ({ ...earlier, [name]: text })),
       onSubmitEditing: submit,
@@ -68,7 +77,10 @@ export function ResourceEditor({
     };
   }
 
-  const problem = tried && issues.length > 0 ? "Check the marked fields." : save.error && explain(save.error);
+  // A field that needs fixing may have scrolled out of sight.
+  const toFix = issues.map(({ path }) => labels[path[0] as TextName]).join(", ");
+  const problem =
+    tried && issues.length > 0 ? `Check these first: ${toFix}` : save.error && explain(save.error);
   return (
     <Sheet
       open
@@ -81,31 +93,31 @@ export function ResourceEditor({
         </>
       }
     >
-      <TextField {...field("name")} label="Name" autoCapitalize="words" />
+      <TextField {...field("name")} autoCapitalize="words" />
       <Row role="radiogroup" aria-label="Kind" wrap>
         {resourceKindSchema.options.map((kind) => (
           <Chip
             key={kind}
             role="radio"
+            tile
+            icon={kindLooks[kind].icon}
+            style={{ flexGrow: 1, flexBasis: "40%" }}
             label={kindLooks[kind].label}
             selected={kind === form.kind}
             onPress={() => setForm({ ...form, kind })}
           />
         ))}
       </Row>
-      <TextField {...field("phone")} label="Phone number" inputMode="tel" />
-      <TextField {...field("text")} label="Number for texts" inputMode="tel" />
+      <TextField {...field("phone")} inputMode="tel" />
       <TextField
-        {...field("url")}
-        label="Website"
-        inputMode="url"
-        autoCapitalize="none"
+        {...field("text")}
+        hint="With the word to send, if it has one: HOME to 741741."
         autoCorrect={false}
       />
-      <TextField {...field("hours")} label="Hours" placeholder="Mon–Fri 9am–5pm" />
+      <TextField {...field("url")} inputMode="url" autoCapitalize="none" autoCorrect={false} />
+      <TextField {...field("hours")} placeholder="Mon–Fri 9am–5pm" />
       <TextField
         {...field("description")}
-        label="Description"
         hint="What it’s for, and where to find it."
         multiline
         counter={{ count: lengthOf(tidyLine(form.description)), max: limits.resourceDescriptionLength }}
