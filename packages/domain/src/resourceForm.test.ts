@@ -79,8 +79,10 @@ test("a resource needs a name and some way to reach it", () => {
     "name",
     "phone",
   ]);
-  expect(resourceFormSchema.parse({ ...blank, name: "Nightline", text: "55501" })).toMatchObject({
-    text: "55501",
+  expect(
+    resourceFormSchema.parse({ ...blank, name: "Nightline", text: "Text “NIGHT” to 55501." }),
+  ).toMatchObject({
+    text: "NIGHT to 55501",
     phone: null,
   });
 });
