@@ -31,7 +31,7 @@ async function seekerAndHelper(seekerProfile?, helperProfile?) {
 
 describe("who is offered a request", () => {
   test("nobody who misses one rule, and at once someone who meets them all", async () => {
-    const campus = await newCampus();
+    const [campus, elsewhere] = await Promise.all([newCampus(), newCampus()]);
     const fit = { gender: "woman", languages: ["es", "en"] } as const;
     const [seeker, warned, lightOff] = await Promise.all([
       newHelper(campus, {
@@ -42,7 +42,7 @@ describe("who is offered a request", () => {
       }),
       newHelper(campus, fit),
       newStudent(campus, fit),
-      newHelper(await newCampus(), fit),
+      newHelper(elsewhere, fit),
       newHelper(campus, { ...fit, topics: ["money"] }),
       newHelper(campus, { ...fit, gender: "man" }),
       newHelper(campus, { ...fit, gender: "undisclosed" }),

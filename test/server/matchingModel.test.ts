@@ -69,7 +69,10 @@ async function readWorld(campusId, uids) {
       ...users[number].data(),
       ...activities[number].data(),
       appOpen: roster[number].get("leaseUntil") > Date.now(),
-      chatCount: own.length,
+      // By their requests, since skipping ahead may carry an old chat past its deletion.
+      chatCount: requests.filter(
+        (each) => each.state === "matched" && [each.seekerId, each.offeredTo].includes(uid),
+      ).length,
       apartFrom: blocks.flatMap(({ mailboxIds }) => (mailboxIds.includes(uid) ? mailboxIds : [])),
       holds: {
         requests: requests.filter(
@@ -100,6 +103,8 @@ function mayHelp(helper, { seeker, topicId, declinedBy }) {
   );
 }
 
+// The scheduler is paused, so a request may be past its time and not yet closed.
+const isWaiting = ({ state, expiresAt }) => state === "pending" && Date.now() < expiresAt;
 const ids = (list) => list.flatMap((each) => each?.id ?? []);
 const freeFor = (request, { students }) =>
   students.filter(
@@ -118,7 +123,7 @@ function checkWorld(world) {
     for (const offered of holds.offers)
       expect(mayHelp(student, offered), "the holder is eligible").toBe(true);
   }
-  for (const request of world.requests.filter(({ state }) => state === "pending"))
+  for (const request of world.requests.filter(isWaiting))
     expect(freeFor(request, world), "helpers left idle").toEqual([]);
 }
 
@@ -131,9 +136,7 @@ function checkRanking(before, world) {
     const [request] = helper.holds.offers;
     const counts = freeFor(request, world).map(({ chatCount }) => chatCount);
     expect(helper.chatCount, "the fewest chats wins").toBeLessThanOrEqual(Math.min(...counts));
-    const older = world.requests.filter(
-      (each) => each.state === "pending" && each.createdAt < request.createdAt,
-    );
+    const older = world.requests.filter((each) => isWaiting(each) && each.createdAt < request.createdAt);
     expect(
       older.filter((each) => mayHelp(helper, each)),
       "older requests passed over",
@@ -189,8 +192,9 @@ test("matching keeps its promises through random orders of events", { timeout: 6
       await Promise.all(running);
       world = await readWorld(campusId, uids);
       checkWorld(world);
-      // In a race, a better helper may have come free only after the offer was made.
-      if (running.length === 1) seen.rankedChoices += checkRanking(before, world);
+      // In a race, with another event or with a deadline, a better helper may come free just after the offer.
+      const overdue = before.requests.filter(({ dueAt }) => dueAt <= Date.now());
+      if (running.length + overdue.length === 1) seen.rankedChoices += checkRanking(before, world);
     }
 
     for (const { uid, request } of world.students)

@@ -1,9 +1,13 @@
 import { randomUUID } from "node:crypto";
 import { limits } from "@porchlight/domain/limits";
-import { range } from "es-toolkit";
+import { loadStudent } from "@porchlight/functions/account/student";
+import { commit } from "@porchlight/functions/commit";
+import { keepApart } from "@porchlight/functions/matching/blocks";
+import { dropRequest } from "@porchlight/functions/matching/requests";
+import { once, range } from "es-toolkit";
 import { expect, onTestFinished, test } from "vitest";
 import { ageBy, skipAhead } from "../../dev/timeTravel";
-import { store, storedActivity, storedRequest, suspend } from "../support/matching";
+import { holderOf, store, storedActivity, storedRequest, suspend } from "../support/matching";
 import { services, standIns } from "../support/services";
 import { askForChat, newCampus, newHelper, newStudent, pushesTo, signInAs } from "../support/students";
 
@@ -82,6 +86,39 @@ test.each(["seeker", "helper"])(
       expect(await storedActivity(peer)).toMatchObject({ offer: null, chat: null });
   },
 );
+
+/** Runs `step`, with `rival` getting in between its first reads and its write. */
+function interrupted(step, rival) {
+  const interruptOnce = once(rival);
+  return commit(services, async (change) => {
+    await step(change);
+    await interruptOnce();
+  });
+}
+
+test("a light that goes on just as its student comes free gets offers", async () => {
+  const campus = await newCampus();
+  const [student, seeker] = await Promise.all([newStudent(campus), newStudent(campus)]);
+  await askForChat(student);
+  const request = await askForChat(seeker);
+  await interrupted(
+    async (change) => dropRequest(change, (await loadStudent(change, student.uid)).activity),
+    () => student.call("setAvailability", { available: true }),
+  );
+  expect(await holderOf(request)).toBe(student.uid);
+});
+
+test("an offer made just as the pair is kept apart does not stand", async () => {
+  const { seeker, helper, request, accept } = await openOffer();
+  await accept();
+  await seeker.call("endChat", { chatId: request.id });
+  const chat = (await store.chats.doc(request.id).get()).data();
+  await interrupted(
+    (change) => keepApart(change, chat),
+    () => ask(seeker),
+  );
+  expect(await storedActivity(helper)).toMatchObject({ offer: null, lastOffer: { outcome: "cancelled" } });
+});
 
 test(
   "100 seekers at once give 30 helpers an offer each, and the rest are served as they come free",

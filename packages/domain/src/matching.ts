@@ -28,6 +28,11 @@ export type ChatRequest = {
 export type RosterEntry = {
   /** The requests that they could take now; empty while they cannot take any. */
   keys: string[];
+  /**
+   * What `keys` was derived from. Two steps that each change a part of it thereby collide on this entry,
+   * even when neither alone changes the keys, as when a light goes on just as a chat ends.
+   */
+  basis: string;
   /** Chats in the last 24 hours plus a random fraction, so that one order gives both rules. */
   rank: number;
   chatTimes: number[];
@@ -62,9 +67,10 @@ export function isOpen(request: ChatRequest): boolean {
   return request.state === "pending" || request.state === "offered";
 }
 
-export function isFreeToHelp(user: User, activity: Activity): boolean {
+/** A student is free to help when all of these hold. */
+export function helpingConditions(user: User, activity: Activity): boolean[] {
   const busy = activity.request?.state === "waiting" || activity.offer !== null || activity.chat !== null;
-  return user.role === "student" && user.status === "active" && user.helperAvailable && !busy;
+  return [user.role === "student", user.status === "active", user.helperAvailable, !busy];
 }
 
 const ANY = "*";

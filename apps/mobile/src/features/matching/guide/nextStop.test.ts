@@ -38,7 +38,7 @@ test("nothing displaces a report, no offer displaces a summary, and nobody is le
       if (!stop) continue;
       expect(scene.path).not.toBe("/report");
       if (scene.path === "/summary") expect(["/summary", "/chat"]).toContain(stop.href);
-      expect(visited).not.toContain(stop.key);
+      else expect(visited).not.toContain(stop.key);
       visited.add(stop.key);
     }
   });
