@@ -1,5 +1,6 @@
 import "@expo/metro-runtime";
 import { createClient } from "@porchlight/client/client";
+import type { PhoneApp } from "@porchlight/client/signIn";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { initializeApp } from "firebase/app";
@@ -8,6 +9,7 @@ import { getFirestore } from "firebase/firestore";
 import { getFirestore as getFirestoreLite } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 import type { ReactNode } from "react";
+import { Platform } from "react-native";
 import { App } from "@/App";
 import type { Services } from "@/providers/services";
 import { createCrashReporter } from "./crashReports/crashReporter";
@@ -32,7 +34,14 @@ const services: Services = {
   }),
   push: createDevicePush(),
   crashReporter: createCrashReporter(settings.SENTRY_DSN, version),
-  config: { signInUrl: `${settings.WEB_URL}/sign-in`, version },
+  config: {
+    signInUrl: `${settings.WEB_URL}/sign-in`,
+    phoneApp: Platform.select<PhoneApp>({
+      ios: { iOS: { bundleId: settings.APP_ID } },
+      android: { android: { packageName: settings.APP_ID } },
+    }),
+    version,
+  },
 };
 
 function Porchlight(): ReactNode {

@@ -2,7 +2,13 @@ import { type Mailbox, parseMailbox } from "@porchlight/domain/mailbox";
 import { Refusal, type RefusalReason } from "@porchlight/domain/refusal";
 import { findSignInCode } from "@porchlight/domain/signInCode";
 import { FirebaseError } from "firebase/app";
-import { onAuthStateChanged, sendSignInLinkToEmail, signInWithEmailLink, signOut } from "firebase/auth";
+import {
+  type ActionCodeSettings,
+  onAuthStateChanged,
+  sendSignInLinkToEmail,
+  signInWithEmailLink,
+  signOut,
+} from "firebase/auth";
 import { findCampus } from "./campus";
 import type { Client } from "./client";
 
@@ -26,11 +32,21 @@ function mailboxOf(typed: string): Mailbox {
   return mailbox;
 }
 
+/** The phone app that asks for a link. Only a link that names it opens in it. */
+export type PhoneApp = Pick<ActionCodeSettings, "iOS" | "android">;
+
 /** Mails a sign-in link that leads to `url`, and returns the address that it went to. */
-export async function mailSignInLink(client: Client, typedAddress: string, url: string): Promise<string> {
+export async function mailSignInLink(
+  client: Client,
+  typedAddress: string,
+  url: string,
+  phoneApp?: PhoneApp,
+): Promise<string> {
   const { address, domain } = mailboxOf(typedAddress);
   if (!(await findCampus(client, domain))) throw new Refusal("campus_unlisted");
-  await sendSignInLinkToEmail(client.auth, address, { url, handleCodeInApp: true }).catch(rethrow);
+  await sendSignInLinkToEmail(client.auth, address, { url, handleCodeInApp: true, ...phoneApp }).catch(
+    rethrow,
+  );
   return address;
 }
 

@@ -1,4 +1,5 @@
 import type { Client } from "@porchlight/client/client";
+import type { PhoneApp } from "@porchlight/client/signIn";
 import type { DevicePush } from "@porchlight/domain/push";
 import { createContext, use } from "react";
 
@@ -7,7 +8,7 @@ export type Services = {
   client: Client;
   push: DevicePush;
   crashReporter: { report(error: unknown): void };
-  config: { signInUrl: string; version: string };
+  config: { signInUrl: string; phoneApp?: PhoneApp; version: string };
 };
 
 export const ServicesContext = createContext<Services | null>(null);

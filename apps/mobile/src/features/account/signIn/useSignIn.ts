@@ -7,7 +7,7 @@ export function useMailLink(onSent: (sent: SentLink) => void): UseMutationResult
   const { client, config } = useServices();
   return useMutation({
     async mutationFn(typedAddress) {
-      const address = await mailSignInLink(client, typedAddress, config.signInUrl);
+      const address = await mailSignInLink(client, typedAddress, config.signInUrl, config.phoneApp);
       const sent = { address, sentAt: client.clock.now() };
       await storeSentLink(sent);
       return sent;
