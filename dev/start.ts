@@ -2,7 +2,7 @@ import { once } from "node:events";
 import { get } from "node:http";
 import { text } from "node:stream/consumers";
 import { execaNode } from "execa";
-import { LOOPBACK, urlOf } from "./addresses";
+import { type Addresses, LOOPBACK, urlOf } from "./addresses";
 import { sampleAccounts, sampleCampuses } from "./samples";
 import { bundleDevApp } from "./stack/expo";
 import { opensPort } from "./stack/prerequisites";
@@ -28,14 +28,19 @@ Porchlight is running at ${url}
 }
 
 /** Asks for the page's script as a browser would, so that the address works as soon as it is printed. */
-async function warmUp(url: string): Promise<void> {
+async function warmUp(metro: PromiseLike<unknown>, addresses: Addresses): Promise<boolean> {
+  if (!(await opensPort(metro, addresses.host, addresses.ports.app))) return false;
   console.log("Bundling the app, which takes a minute or two the first time…");
   const read = async (path: string): Promise<string> => {
-    const [response] = await once(get(new URL(path, url), { signal: stopping.signal }), "response");
+    const [response] = await once(
+      get(urlOf(addresses, "app") + path, { signal: stopping.signal }),
+      "response",
+    );
     return text(response);
   };
   const script = /<script src="([^"]+)"/.exec(await read("/?platform=web"))?.[1];
   if (script) await read(script);
+  return true;
 }
 
 async function run(): Promise<void> {
@@ -54,13 +59,13 @@ async function run(): Promise<void> {
     env: { REACT_NATIVE_PACKAGER_HOSTNAME: addresses.host },
   });
   try {
-    const seeding = await execaNode(fromRoot("dev/seed/seed.ts"), untilStopped);
+    const [seeding, serving] = await Promise.all([
+      execaNode(fromRoot("dev/seed/seed.ts"), untilStopped),
+      warmUp(metro, addresses),
+    ]);
     if (stopping.signal.aborted) return;
     if (seeding.failed) console.error("Some sample data could not be loaded: see above.");
-    if (await opensPort(metro, addresses.host, addresses.ports.app)) {
-      await warmUp(urlOf(addresses, "app"));
-      console.log(welcome(urlOf(addresses, "app")));
-    }
+    if (serving) console.log(welcome(urlOf(addresses, "app")));
     await Promise.race([stopped, metro, stack.ended]);
     throw new SetupError("Expo or the emulators stopped: see above.");
   } catch (error) {
