@@ -55,7 +55,7 @@ test("every setting applies at once", async ({ openApp }) => {
   await visit(page, /^Contact your moderators/, "moderators", shows("care@test.example"));
 
   await button(page, "Send a test alert").click();
-  await expect(page.getByText("Alerts reach you only while Porchlight is open.")).toBeVisible();
+  await expect(page.getByText("Here, alerts reach you only while Porchlight is open.")).toBeVisible();
   await page.getByText(/^Porchlight \S*\d/).scrollIntoViewIfNeeded();
   await checkScreen(page, "settings-end");
   await page.getByRole("radio", { name: "Light" }).click();

@@ -9,7 +9,7 @@ import { collection, doc, getDocs, setDoc, updateDoc } from "firebase/firestore"
 import { expect, onTestFinished, test } from "vitest";
 import { ageBy, moveBack, skipAhead } from "../../dev/timeTravel";
 import { listStaff } from "../../tools/admin/role";
-import { chatPair } from "../support/chatPair";
+import { chatPair, flagLevelsOn } from "../support/chatPair";
 import { wholeDatabase } from "../support/database";
 import { services, standIns } from "../support/services";
 import {
@@ -238,6 +238,14 @@ test("a deleted account's token changes nothing and reads nothing", async () => 
     await expect(attempt()).rejects.toMatchObject({ code: "permission-denied" });
   }
   expect(await holding(campus.id, chatId, seeker.uid)).toEqual(before);
+});
+
+test("words held in an outage are flagged although their sender has since deleted their account", async () => {
+  const { seeker, chatId } = await chatPair();
+  await remove(seeker);
+  const held = { ownerId: seeker.uid, body: "I want to kill myself", createdAt: new Date() };
+  await db.doc(`chats/${chatId}/held/${randomUUID()}`).set(held);
+  await expect.poll(() => flagLevelsOn(chatId)).toEqual(["emergency"]);
 });
 
 test("the same address starts afresh, and the username is free after 30 days", async () => {

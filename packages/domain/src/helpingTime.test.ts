@@ -70,5 +70,5 @@ test("each milestone is mentioned after exactly one chat", () => {
 test("an hour takes all of its seconds", () => {
   const labels = (helpingSeconds) =>
     milestonesReached({ helpingSeconds, chatsHelped: 3 }).map(({ label }) => label);
-  expect([labels(3599), labels(3600)]).toEqual([["First chat"], ["First chat", "1 hour"]]);
+  expect([labels(3599), labels(3600)]).toEqual([["1st chat"], ["1st chat", "1 hour"]]);
 });

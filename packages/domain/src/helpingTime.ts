@@ -36,7 +36,7 @@ const HOUR = 3600;
 
 /** In the order that chats of the usual length reach them. */
 export const milestones: Milestone[] = [
-  { label: "First chat", words: "Someone reached out, and you were there.", of: "chatsHelped", at: 1 },
+  { label: "1st chat", words: "Someone reached out, and you were there.", of: "chatsHelped", at: 1 },
   { label: "1 hour", words: "You’ve spent a whole hour listening.", of: "helpingSeconds", at: HOUR },
   { label: "10 chats", words: "Ten times, someone had you to talk to.", of: "chatsHelped", at: 10 },
   {

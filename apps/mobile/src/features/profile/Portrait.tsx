@@ -8,8 +8,10 @@ import { useTopicLabel } from "@/features/session/useTopics";
 import { space } from "@/theme/tokens";
 import { firstFew } from "./firstFew";
 
+const staffTitles = { moderator: "Campus moderator", editor: "Content editor" };
+
 export function Portrait(): ReactNode {
-  const { avatarId, username, topics } = useMe();
+  const { avatarId, username, topics, role } = useMe();
   const topicLabel = useTopicLabel();
   return (
     <Column gap="xxs" align="center" style={styles.portrait}>
@@ -18,7 +20,7 @@ export function Portrait(): ReactNode {
         {username}
       </Text>
       <Text variant="caption" color="muted" center>
-        {firstFew(topics.map(topicLabel))}
+        {role === "student" ? firstFew(topics.map(topicLabel)) : staffTitles[role]}
       </Text>
     </Column>
   );

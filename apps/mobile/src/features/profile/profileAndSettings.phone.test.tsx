@@ -81,7 +81,7 @@ test("Profile goes from its invitation to a chart that a screen reader can read"
     .mockResolvedValue({ docs: [{ id: "a", data: () => entry }] });
   act(() => useSession.setState({ user: { ...user, helpingSeconds: 900, chatsHelped: 1 } }));
   expect(screen.getByLabelText("15 helping minutes")).toBeOnTheScreen();
-  expect(screen.getByLabelText("First chat: reached")).toBeOnTheScreen();
+  expect(screen.getByLabelText("1st chat: reached")).toBeOnTheScreen();
   await press("Try again");
   expect(await screen.findByLabelText("This week: 15 minutes in 1 chat")).toBeOnTheScreen();
   expect(screen.getByLabelText("Week of November 16: no chats")).toBeOnTheScreen();

@@ -7,6 +7,8 @@ import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { Section } from "@/components/Section";
+import { useChatState } from "@/features/chat/messenger";
+import { useCurrentChat } from "@/features/chat/useCurrentChat";
 import { useActivity, useMe } from "@/features/session/session";
 import { signOut } from "@/features/session/signOut";
 import { useOnline } from "@/lib/useOnline";
@@ -17,6 +19,8 @@ export function AccountSection(): ReactNode {
   const client = useClient();
   const me = useMe();
   const activity = useActivity();
+  const { chat } = useCurrentChat();
+  const unsent = useChatState(({ calls }) => calls.some(({ done }) => !done));
   const online = useOnline();
   const [asking, setAsking] = useState(false);
   const leaving = useMutation({ mutationFn: () => signOut(client) });
@@ -45,7 +49,8 @@ export function AccountSection(): ReactNode {
           online,
           lit: me.helperAvailable,
           waiting: activity?.request?.state === "waiting",
-          chatting: Boolean(activity?.chat),
+          chatting: chat !== null,
+          unsent,
         })}
         confirmLabel="Sign out"
         busy={leaving.isPending}

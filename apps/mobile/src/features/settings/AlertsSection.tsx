@@ -30,7 +30,7 @@ function Allowed({ purpose }: { purpose: string }): ReactNode {
     toast(
       pushed
         ? "Test alert sent. It should arrive in a moment."
-        : "Alerts reach you only while Porchlight is open.",
+        : "Test alert sent. Here, alerts reach you only while Porchlight is open.",
     );
   return (
     <StateCard icon={BellRingingIcon} tone="live" title="Notifications are on" subtitle={purpose}>

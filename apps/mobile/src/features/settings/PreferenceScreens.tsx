@@ -26,7 +26,7 @@ function PickerScreen<Field extends keyof Preferences>({
   intro,
   picker: Picker,
 }: Props<Field>): ReactNode {
-  const { preferences, change, locked } = usePreferences();
+  const { preferences, change, locked, saving } = usePreferences();
   return (
     <Screen title={title} back="/settings">
       <LockBanner />
@@ -34,7 +34,7 @@ function PickerScreen<Field extends keyof Preferences>({
       <Picker value={preferences[field]} onChange={(value) => change({ [field]: value })} disabled={locked} />
       {!locked && (
         <Text variant="caption" color="muted">
-          Changes save as you make them.
+          {saving ? "Saving…" : "Changes save as you make them."}
         </Text>
       )}
     </Screen>

@@ -2,12 +2,14 @@ import { CircleHalfIcon } from "phosphor-react-native/src/icons/CircleHalf";
 import { MoonIcon } from "phosphor-react-native/src/icons/Moon";
 import { SunIcon } from "phosphor-react-native/src/icons/Sun";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { Section } from "@/components/Section";
 import { chooseTheme, useThemeChoice } from "@/theme/themeChoice";
 import { space } from "@/theme/tokens";
+
+const NARROWEST = 84;
 
 const options = [
   { choice: "system", label: "System", icon: CircleHalfIcon },
@@ -17,6 +19,7 @@ const options = [
 
 export function ThemeSection(): ReactNode {
   const chosen = useThemeChoice();
+  const { fontScale } = useWindowDimensions();
   return (
     <Section title="Theme">
       <Row wrap role="radiogroup" aria-label="Theme" align="stretch">
@@ -27,7 +30,7 @@ export function ThemeSection(): ReactNode {
             role="radio"
             selected={choice === chosen}
             onPress={() => chooseTheme(choice)}
-            style={styles.option}
+            style={[styles.option, { flexBasis: NARROWEST * fontScale }]}
             {...chip}
           />
         ))}
@@ -37,5 +40,5 @@ export function ThemeSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, minWidth: "30%", flexDirection: "column", gap: space.xs, paddingVertical: space.md },
+  option: { flexGrow: 1, flexDirection: "column", gap: space.xs, paddingVertical: space.md },
 });

@@ -12,3 +12,7 @@ test("it mentions only what applies", () => {
     /light|request|chat/,
   );
 });
+
+test("a report that is still queued is the first thing said", () => {
+  expect(signOutWords({ online: false, lit: true, unsent: true })).toMatch(/^A report .* would be lost/);
+});

@@ -29,6 +29,7 @@ export function usePreferences(): {
   preferences: Preferences;
   change: (changes: Changes) => void;
   locked: boolean;
+  saving: boolean;
 } {
   const client = useClient();
   const me = useMe();
@@ -55,5 +56,5 @@ export function usePreferences(): {
     else mutate(changes);
   }
 
-  return { preferences: Object.assign({}, me, ...onTheirWay), change, locked };
+  return { preferences: Object.assign({}, me, ...onTheirWay), change, locked, saving: onTheirWay.length > 0 };
 }
