@@ -7,14 +7,9 @@ import { useTheme } from "@/theme/useTheme";
 /** Import each from `phosphor-react-native/src/icons/NAME`: the package's index would bundle them all. */
 export type Glyph = PhosphorIcon;
 
-export type GlyphLook = { color?: ColorName; size?: number; weight?: IconWeight };
+type Props = { icon: Glyph; color?: ColorName; size?: number; weight?: IconWeight };
 
-export function Icon({
-  icon: Shape,
-  color = "ink",
-  size = 20,
-  weight,
-}: GlyphLook & { icon: Glyph }): ReactNode {
+export function Icon({ icon: Shape, color = "ink", size = 20, weight }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>

@@ -4,7 +4,7 @@ import { Chip } from "@/components/Chip";
 import { Row } from "@/components/Layout";
 import { SkeletonRows } from "@/components/Skeleton";
 import { StatusView } from "@/components/StatusView";
-import { topicGlyph } from "@/components/TopicIcon";
+import { topicGlyph } from "@/components/topicGlyph";
 import { useTopics } from "@/features/session/useTopics";
 import { toggled } from "./toggled";
 

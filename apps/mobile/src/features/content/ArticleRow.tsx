@@ -1,7 +1,7 @@
 import type { ShelvedArticle } from "@porchlight/domain/content/library";
 import type { ReactNode } from "react";
 import { ListRow } from "@/components/ListRow";
-import { topicGlyph } from "@/components/TopicIcon";
+import { topicGlyph } from "@/components/topicGlyph";
 import { articleCaption, openArticle } from "./articleLink";
 
 export function ArticleRow({ article }: { article: ShelvedArticle }): ReactNode {

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ListRow } from "@/components/ListRow";
 import { Text } from "@/components/Text";
-import { topicGlyph } from "@/components/TopicIcon";
+import { topicGlyph } from "@/components/topicGlyph";
 import { useTopicLabel } from "@/features/session/useTopics";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, space } from "@/theme/tokens";

@@ -12,7 +12,7 @@ import { Column } from "@/components/Layout";
 import { ProgressRing } from "@/components/ProgressRing";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
-import { topicGlyph } from "@/components/TopicIcon";
+import { topicGlyph } from "@/components/topicGlyph";
 import { useTopicLabel } from "@/features/session/useTopics";
 import { useHasPassed, useSecondsLeft } from "@/lib/useCountdown";
 import { useOnline } from "@/lib/useOnline";

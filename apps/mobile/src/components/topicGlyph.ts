@@ -11,8 +11,7 @@ import { SignpostIcon } from "phosphor-react-native/src/icons/Signpost";
 import { UserIcon } from "phosphor-react-native/src/icons/User";
 import { UsersThreeIcon } from "phosphor-react-native/src/icons/UsersThree";
 import { WalletIcon } from "phosphor-react-native/src/icons/Wallet";
-import type { ReactNode } from "react";
-import { type Glyph, type GlyphLook, Icon } from "./Icon";
+import type { Glyph } from "./Icon";
 
 const glyphs = new Map<string, Glyph>([
   ["homesick", HouseLineIcon],
@@ -32,8 +31,4 @@ const glyphs = new Map<string, Glyph>([
 /** Editors can add topics, so an unknown one gets a speech bubble. */
 export function topicGlyph(topicId: string): Glyph {
   return glyphs.get(topicId) ?? ChatCircleDotsIcon;
-}
-
-export function TopicIcon({ topicId, ...look }: GlyphLook & { topicId: string }): ReactNode {
-  return <Icon icon={topicGlyph(topicId)} {...look} />;
 }
