@@ -42,13 +42,19 @@ async function readArticles(
 }
 
 /** Reads only what was published since last time, unless the server's count shows that more has changed. */
-async function syncLibrary(source: ContentSource, known?: Library): Promise<Library> {
-  const readUpTo = await latestReadable(source.client);
+async function syncLibrary(
+  source: ContentSource,
+  cache: QueryClient,
+  { forceFullRead = false } = {},
+): Promise<Library> {
+  const known = cache.getQueryData<Library>(libraryKey);
+  // `readUpTo` is monotonic: an uncorrected slow clock would otherwise hide published articles.
+  const readUpTo = Math.max(await latestReadable(source.client), known?.readUpTo ?? 0);
   const published = query(
     collection(source.client.contentDb, "articles"),
     where("publishedAt", "<=", Timestamp.fromMillis(readUpTo)),
   );
-  if (known && readUpTo - known.readInFullAt < FULL_READ_MS) {
+  if (known && !forceFullRead && readUpTo - known.readInFullAt < FULL_READ_MS) {
     const [news, total] = await Promise.all([
       readArticles(source, query(published, where("publishedAt", ">", Timestamp.fromMillis(known.readUpTo)))),
       getCount(published),
@@ -67,13 +73,13 @@ export function libraryQuery(source: ContentSource): UseQueryOptions<Library> {
     queryKey: libraryKey,
     staleTime: 15 * MINUTE_MS,
     gcTime: Infinity,
-    queryFn: ({ client: cache }) => syncLibrary(source, cache.getQueryData(libraryKey)),
+    queryFn: ({ client: cache }) => syncLibrary(source, cache),
   };
 }
 
 /** Reads every article again. If that fails, the library stays as it was. */
 export async function rereadLibrary(source: ContentSource, cache: QueryClient): Promise<void> {
-  const library = await syncLibrary(source);
+  const library = await syncLibrary(source, cache, { forceFullRead: true });
   await cache.cancelQueries({ queryKey: libraryKey });
   cache.setQueryData(libraryKey, library);
 }

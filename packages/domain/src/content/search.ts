@@ -3,6 +3,7 @@ import { plainText, wordsOf } from "./spelling";
 
 /** A pasted paragraph is searched by its start. */
 const MOST_WORDS = 12;
+const MAX_WORD_LENGTH = 100;
 /** What a word is worth in the title, in the rest of the listing and in the body. */
 const weights = [9, 3, 1];
 
@@ -27,21 +28,26 @@ export function prepareSearch(articles: ShelvedArticle[]): void {
   articles.forEach(textsOf);
 }
 
-function patternsOf(query: string): RegExp[] {
+function createMatchers(query: string): ((text: string) => boolean)[] {
   return query
     .split(/[\s,;，。、]+/)
-    .map((typed) => wordsOf(typed.slice(0, 100)).join(PUNCTUATION))
-    .filter(Boolean)
+    .map((typed) => wordsOf(typed.slice(0, MAX_WORD_LENGTH)))
+    .filter((parts) => parts.length > 0)
     .slice(0, MOST_WORDS)
-    .map((word) => new RegExp(/^\w/.test(word) ? String.raw`\b${word}` : word));
+    .map((parts) => {
+      const [start = ""] = parts;
+      const pattern = new RegExp((/^\w/.test(start) ? String.raw`\b` : "") + parts.join(PUNCTUATION));
+      // `includes` rejects most texts faster than `pattern` does.
+      return (text) => text.includes(start) && pattern.test(text);
+    });
 }
 
 /** The articles in which every typed word starts a word, best match first. */
 export function searchArticles(articles: ShelvedArticle[], query: string): ShelvedArticle[] {
   let found = articles.map((article) => ({ article, score: 0 }));
-  for (const pattern of patternsOf(query)) {
+  for (const matches of createMatchers(query)) {
     found = found.flatMap(({ article, score }) => {
-      const weight = weights[textsOf(article).findIndex((text) => pattern.test(text))];
+      const weight = weights[textsOf(article).findIndex(matches)];
       return weight ? { article, score: score + weight } : [];
     });
   }

@@ -27,7 +27,8 @@ type View = {
 function rowsOf(group: string, articles: ShelvedArticle[], underCover = false): ShelfItem[] {
   return articles.map((article, index) => ({
     kind: "row",
-    key: `${group}/${article.id}`,
+    // Keyed by index, so a search updates the mounted rows instead of reordering them.
+    key: `${group}/${index}`,
     article,
     opens: index === 0 && !underCover,
     closes: index === articles.length - 1,
