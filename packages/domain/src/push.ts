@@ -8,7 +8,8 @@ export const pushPayloadSchema = z.object({
   expiresAt: z.number(),
 });
 export type PushPayload = z.infer<typeof pushPayloadSchema>;
-export type AlertSubject = Pick<PushPayload, "kind" | "id">;
+/** `expiresAt` is absent on an alert that the app raised locally. */
+export type AlertSubject = Pick<PushPayload, "kind" | "id"> & { expiresAt?: number };
 
 export const alertText: Record<PushPayload["kind"], { title: string; message: string }> = {
   offer: {
