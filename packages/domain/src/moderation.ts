@@ -61,7 +61,6 @@ const personSchema = z.object({
   username: z.string(),
   avatarId: avatarIdSchema,
 });
-export type Person = z.infer<typeof personSchema>;
 
 /** One student's part of a case. A chat can hold one student's crisis and the other's abuse, so each is decided alone. */
 const reviewSchema = z.object({

@@ -14,7 +14,7 @@ export type TextEntry = {
   status: "sending" | "delivered" | "failed" | "withheld" | "missed";
   refusal: RefusalReason | null;
 };
-export type CardEntry = ShownCard & { kind: "card"; id: string };
+type CardEntry = ShownCard & { kind: "card"; id: string };
 export type Entry = TextEntry | CardEntry;
 
 export type TimelineSource = Pick<

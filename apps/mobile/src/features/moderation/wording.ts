@@ -17,7 +17,7 @@ export function ageOf(at: number, now: number): string {
   return age < DAY_MS ? `${Math.floor(age / HOUR_MS)} h` : counted(Math.floor(age / DAY_MS), "day");
 }
 
-export function dayOf(at: number, now: number): string {
+function dayOf(at: number, now: number): string {
   return dayjs(at).format(dayjs(at).isSame(now, "year") ? "MMM D" : "MMM D, YYYY");
 }
 
