@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import { get } from "node:http";
 import { text } from "node:stream/consumers";
+import { retry } from "es-toolkit";
 import { execaNode } from "execa";
 import { type Addresses, LOOPBACK, urlOf } from "./addresses";
 import { sampleAccounts, sampleCampuses } from "./samples";
@@ -38,7 +39,13 @@ async function warmUp(metro: PromiseLike<unknown>, addresses: Addresses): Promis
     );
     return text(response);
   };
-  const script = /<script src="([^"]+)"/.exec(await read("/?platform=web"))?.[1];
+  // Expo binds the port briefly to check that it is free, so the first connection can be refused.
+  const html = await retry(() => read("/?platform=web"), {
+    retries: 60,
+    delay: 500,
+    signal: stopping.signal,
+  });
+  const script = /<script src="([^"]+)"/.exec(html)?.[1];
   if (script) await read(script);
   return true;
 }
