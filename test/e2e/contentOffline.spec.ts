@@ -13,7 +13,7 @@ const openTab = (page, name) => page.getByRole("tab", { name }).click();
 async function openOnce(openApp, student) {
   let reader;
   const page = await openApp(student, {
-    prepare: (tab) => void (reader = tab.waitForResponse(/TypesetMarkdown/, { timeout: 0 })),
+    prepare: (tab) => void (reader = tab.waitForResponse(/deferredChunk/, { timeout: 0 })),
   });
   await (await reader).finished();
   for (const kept of ["bodyMarkdown", "The Trevor Project", "emailDomains"]) {

@@ -5,6 +5,7 @@ import { expect, test } from "@playwright/test";
 import sirv from "sirv";
 import { fromRoot } from "../../dev/stack/settings";
 import { addresses } from "../support/stack";
+import { MAX_FIRST_SCREEN_GZIP_KB, measureFirstScreenGzipKb } from "./firstScreen";
 import { buildApp, expectOnlyShippedCode } from "./release";
 
 const site = `${addresses.host}:${addresses.ports.app}`;
@@ -40,6 +41,10 @@ test.beforeEach(async ({ page }) => {
 
 test("the web build holds nothing of dev/ or test/", () =>
   expectOnlyShippedCode(folder, fromRoot(), "apps/mobile/entry/index.tsx"));
+
+test("the JavaScript requested before the first screen stays within its size budget", async ({ page }) => {
+  expect(await measureFirstScreenGzipKb(page, "/")).toBeLessThanOrEqual(MAX_FIRST_SCREEN_GZIP_KB);
+});
 
 test("the web build opens on Welcome and calls nobody, even if Sentry is blocked", async ({ page }) => {
   await page.route(/sentry-\w+\.js/, (route) => route.abort());

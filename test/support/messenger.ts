@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 import { watchActivity } from "@porchlight/client/account";
+import { loadLocalScreen } from "@porchlight/client/chat/localScreen";
 import { startMessenger } from "@porchlight/client/chat/messenger";
 import { createChatStore } from "@porchlight/client/chat/state";
 import { timelineOf } from "@porchlight/client/chat/timeline";
@@ -30,6 +31,7 @@ export function openMessenger(student: Student, disk = new Map<string, string>()
         },
       },
       newId: randomUUID,
+      loadLocalScreen: (chatId) => loadLocalScreen(student.client, student.uid, chatId),
       report: fail,
     },
     store,

@@ -11,6 +11,7 @@ import { getFunctions } from "firebase/functions";
 import type { ReactNode } from "react";
 import { Platform } from "react-native";
 import { App } from "@/App";
+import { firstScreenPainted } from "@/lib/firstScreen";
 import type { Services } from "@/providers/services";
 import { createCrashReporter } from "./crashReports/crashReporter";
 import { persistence } from "./persistence";
@@ -33,7 +34,12 @@ const services: Services = {
     functions: getFunctions(firebase, settings.FUNCTIONS_REGION),
   }),
   push: createDevicePush(),
-  crashReporter: createCrashReporter(settings.SENTRY_DSN, version),
+  // A browser has to download Sentry. A phone starts it at once, to catch native crashes at launch.
+  crashReporter: createCrashReporter(
+    settings.SENTRY_DSN,
+    version,
+    Platform.select({ web: firstScreenPainted }),
+  ),
   config: {
     signInUrl: `${settings.WEB_URL}/sign-in`,
     phoneApp: Platform.select<PhoneApp>({

@@ -12,3 +12,9 @@ jest.mock(
   "react-native-safe-area-context",
   () => require("react-native-safe-area-context/jest/mock").default,
 );
+
+// Jest does not support import() without an experimental Node flag.
+jest.mock("@/features/deferred/importDeferredChunk", () => ({
+  importDeferredChunk: async () =>
+    require("../../../apps/mobile/src/features/deferred/deferredChunk").deferredChunk,
+}));

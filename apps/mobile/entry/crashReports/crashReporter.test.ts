@@ -18,3 +18,11 @@ test("Sentry loads only with a DSN, and gets a crash that came while it was load
   await vi.dynamicImportSettled();
   expect(sentry.capture.mock.calls).toEqual([[crash]]);
 });
+
+test("an error is reported even if startSignal never resolves", async () => {
+  const crash = new Error("crash before the first screen");
+
+  createCrashReporter("http://key@127.0.0.1/1", "1.0.0", new Promise(() => {})).report(crash);
+
+  await vi.waitFor(() => expect(sentry.capture).toHaveBeenLastCalledWith(crash));
+});

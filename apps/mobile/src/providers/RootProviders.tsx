@@ -8,6 +8,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ChatKeeper } from "@/features/chat/ChatKeeper";
 import { contentCache } from "@/features/content/cache/contentCache";
 import { AlertKeeper } from "@/features/alerts/AlertKeeper";
+import { DeferredChunkPrefetcher } from "@/features/deferred/DeferredChunkPrefetcher";
 import { SessionKeeper } from "@/features/session/SessionKeeper";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { queryClient } from "./queryClient";
@@ -26,6 +27,7 @@ export function RootProviders({
         <SessionKeeper />
         <ChatKeeper />
         <AlertKeeper />
+        <DeferredChunkPrefetcher />
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>

@@ -8,7 +8,7 @@ export type Transcript = { chatId: string; close: () => void };
 
 /** Follows a chat's messages, and fetches the local screen while there is still a connection to fetch it by. */
 export function openTranscript(
-  { client, uid, device, get, set }: ChatContext,
+  { client, device, get, set }: ChatContext,
   chat: Seated,
   onLines: (lines: ChatLine[]) => void,
 ): Transcript {
@@ -23,9 +23,7 @@ export function openTranscript(
 
   const loader = createWorker(device, async () => {
     if (get().screen || get().linesFailed) return false;
-    // The word lists are large, so they stay out of the app's first bundle.
-    const { loadLocalScreen } = await import("./localScreen");
-    const screen = await loadLocalScreen(client, uid, chat.id);
+    const screen = await device.loadLocalScreen(chat.id);
     if (open) set({ screen });
     return false;
   });

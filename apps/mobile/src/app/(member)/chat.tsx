@@ -1,1 +1,3 @@
-export { ChatScreen as default } from "@/features/chat/ChatScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("ChatScreen");

@@ -1,1 +1,3 @@
-export { HistoryScreen as default } from "@/features/profile/HistoryScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("HistoryScreen");

@@ -1,1 +1,3 @@
-export { OfferScreen as default } from "@/features/matching/offer/OfferScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("OfferScreen");

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from "@/features/report/ReportScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("ReportScreen");

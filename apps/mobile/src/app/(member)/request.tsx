@@ -1,1 +1,3 @@
-export { RequestScreen as default } from "@/features/matching/request/RequestScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("RequestScreen");

@@ -1,1 +1,3 @@
-export { SummaryScreen as default } from "@/features/chat/summary/SummaryScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("SummaryScreen");

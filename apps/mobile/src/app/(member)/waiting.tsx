@@ -1,1 +1,3 @@
-export { WaitingScreen as default } from "@/features/matching/waiting/WaitingScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("WaitingScreen");

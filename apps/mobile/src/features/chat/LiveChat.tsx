@@ -12,14 +12,12 @@ import { PeerHeading } from "./controls/PeerHeading";
 import { useExtend } from "./controls/useExtend";
 import { WorrySheet } from "./controls/WorrySheet";
 import { queueQuietly } from "./messenger";
-import { Opening } from "./Opening";
-import { useThreadCode } from "./thread/useThreadCode";
+import { Thread } from "./thread/Thread";
 import { TimeLeft } from "./TimeLeft";
 
 /** `onMovingOn` is called when a seeker leaves in order to ask for someone else. */
 export function LiveChat({ chat, onMovingOn }: { chat: ChatView; onMovingOn: () => void }): ReactNode {
   const { clock } = useClient();
-  const { data: code, isError, refetch } = useThreadCode();
   const extend = useExtend(chat);
   const [sheet, setSheet] = useState<"end" | "worry" | null>(null);
   const closeSheet = (): void => setSheet(null);
@@ -55,7 +53,7 @@ export function LiveChat({ chat, onMovingOn }: { chat: ChatView; onMovingOn: () 
         onEnd={() => choose("end")}
         onFindSomeoneElse={findSomeoneElse}
       />
-      {code ? <code.Thread chat={chat} /> : <Opening onRetry={isError ? () => void refetch() : undefined} />}
+      <Thread chat={chat} />
       {sheet === "end" && <EndSheet chat={chat} onClose={closeSheet} />}
       {sheet === "worry" && <WorrySheet chat={chat} onClose={closeSheet} />}
     </Screen>

@@ -6,8 +6,8 @@ import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
 import { useOnline } from "@/lib/useOnline";
 import { sizes } from "@/theme/tokens";
 
-/** Stands where a chat will be. With `onRetry`, it failed to load. Urgent help stays in reach either way. */
-export function Opening({ onRetry }: { onRetry?: () => void }): ReactNode {
+/** The placeholder shown until the chat has loaded. It keeps the emergency contacts available. */
+export function Opening(): ReactNode {
   const online = useOnline();
   return (
     <Column grow padding="lg">
@@ -18,8 +18,7 @@ export function Opening({ onRetry }: { onRetry?: () => void }): ReactNode {
           message="Your chat will be here when you’re back. What you already sent is saved."
         />
       )}
-      {online && onRetry && <StatusView kind="error" action={{ label: "Try again", onPress: onRetry }} />}
-      {online && !onRetry && (
+      {online && (
         <Column grow gap="sm" justify="flex-end" accessible role="progressbar" aria-label="Opening your chat">
           <Skeleton width="55%" height={sizes.touch} corner="card" />
           <Column align="flex-end">

@@ -8,6 +8,7 @@ import { Refusal } from "@porchlight/domain/refusal";
 import { onlineManager } from "@tanstack/react-query";
 import { randomUUID } from "expo-crypto";
 import { useStore } from "zustand";
+import { importDeferredChunk } from "@/features/deferred/importDeferredChunk";
 import { useSession } from "@/features/session/session";
 import { personalKey, readStored, writeStored } from "@/lib/storage";
 import type { Services } from "@/providers/services";
@@ -26,6 +27,7 @@ export function runMessenger({ client, crashReporter }: Services, uid: string): 
     write: (name, value) => writeStored(personalKey(uid, name), value),
     network: onlineManager,
     newId: randomUUID,
+    loadLocalScreen: async (chatId) => (await importDeferredChunk()).loadLocalScreen(client, uid, chatId),
     report: (error) => crashReporter.report(error),
   };
   const started = startMessenger(client, uid, device, store);

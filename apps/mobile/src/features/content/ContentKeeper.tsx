@@ -5,7 +5,6 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect } from "react";
 import { useMe } from "@/features/session/session";
 import { useServices } from "@/providers/services";
-import { useTypesetter } from "./reader/useTypesetter";
 import { resumeSaves } from "./saved/savedArticles";
 
 /** Gets what a student will need with no signal, whether or not they have opened its screen yet. */
@@ -15,7 +14,6 @@ export function ContentKeeper(): null {
   useQuery({ ...libraryQuery(services), staleTime: DAY_MS });
   useQuery({ ...topicsQuery(services), staleTime: DAY_MS });
   useQuery({ ...resourcesQuery(services, campusId), staleTime: DAY_MS });
-  useTypesetter();
   useEffect(() => resumeSaves(services, authId), [services, authId]);
   return null;
 }

@@ -1,6 +1,7 @@
 import { type Href, router, useIsFocused, usePathname } from "expo-router";
 import { type ReactNode, useEffect, useEffectEvent, useRef } from "react";
 import { type Phase, useSession } from "@/features/session/session";
+import { notifyScreenMounted } from "@/lib/firstScreen";
 import { StartingScreen } from "./StartingScreen";
 import { rememberWantedLink, takeWantedLink } from "./wantedLink";
 
@@ -22,6 +23,10 @@ export function Gate({ admits, children }: { admits: Phase; children: ReactNode 
     if (phase === admits) wasInside.current = true;
     else if (phase !== "loading" && focused) void sendOn();
   }, [admits, focused, phase]);
+
+  useEffect(() => {
+    if (phase === admits) notifyScreenMounted();
+  }, [admits, phase]);
 
   return phase === admits ? children : <StartingScreen />;
 }

@@ -1,1 +1,3 @@
-export { ContentScreen as default } from "@/features/content/ContentScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("ContentScreen");

@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from "@/features/profile/ProfileScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("ProfileScreen");

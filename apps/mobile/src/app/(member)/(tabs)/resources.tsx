@@ -1,1 +1,3 @@
-export { ResourcesScreen as default } from "@/features/resources/ResourcesScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("ResourcesScreen");

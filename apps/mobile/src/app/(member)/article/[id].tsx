@@ -1,1 +1,3 @@
-export { ArticleScreen as default } from "@/features/content/reader/ArticleScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("ArticleScreen");

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from "@/features/settings/DeleteAccountScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("DeleteAccountScreen");

@@ -1,1 +1,3 @@
-export { GenderScreen as default } from "@/features/settings/PreferenceScreens";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("GenderScreen");

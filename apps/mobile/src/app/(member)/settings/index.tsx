@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from "@/features/settings/SettingsScreen";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("SettingsScreen");

@@ -1,1 +1,3 @@
-export { PrivacyScreen as default } from "@/features/settings/CommunityScreens";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("PrivacyScreen");

@@ -1,1 +1,3 @@
-export { RulesScreen as default } from "@/features/settings/CommunityScreens";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("RulesScreen");

@@ -1,1 +1,3 @@
-export { TopicsScreen as default } from "@/features/settings/PreferenceScreens";
+import { createDeferredRoute } from "@/features/deferred/DeferredScreen";
+
+export default createDeferredRoute("TopicsScreen");
