@@ -1,5 +1,3 @@
-import { OverlayProvider } from "@gluestack-ui/overlay";
-import { ToastProvider } from "@gluestack-ui/toast";
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -8,7 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 import { ChatKeeper } from "@/features/chat/ChatKeeper";
 import { contentCache } from "@/features/content/cache/contentCache";
 import { AlertKeeper } from "@/features/alerts/AlertKeeper";
-import { DeferredChunkPrefetcher } from "@/features/deferred/DeferredChunkPrefetcher";
+import { DeferredChunkLoader } from "@/features/deferred/DeferredChunkLoader";
 import { SessionKeeper } from "@/features/session/SessionKeeper";
 import { ThemeScope } from "@/theme/ThemeScope";
 import { queryClient } from "./queryClient";
@@ -27,14 +25,12 @@ export function RootProviders({
         <SessionKeeper />
         <ChatKeeper />
         <AlertKeeper />
-        <DeferredChunkPrefetcher />
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeScope>
-                <OverlayProvider>
-                  <ToastProvider>{children}</ToastProvider>
-                </OverlayProvider>
+                {children}
+                <DeferredChunkLoader />
               </ThemeScope>
             </KeyboardProvider>
           </SafeAreaProvider>

@@ -1,11 +1,10 @@
 import { beforeEach, expect, jest, test } from "@jest/globals";
-import { OverlayProvider } from "@gluestack-ui/overlay";
-import { ToastProvider } from "@gluestack-ui/toast";
 import { call } from "@porchlight/client/call";
 import { signInWithCode } from "@porchlight/client/signIn";
 import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { Linking } from "react-native";
+import { ToastHost } from "@/components/ToastHost";
 import * as rootLayout from "@/app/_layout";
 import { Screen } from "@/components/Screen";
 import { useSession } from "@/features/session/session";
@@ -71,9 +70,8 @@ function open(routes = {}) {
         <ServicesContext value={services}>
           <QueryClientProvider client={queries}>
             <ThemeScope>
-              <OverlayProvider>
-                <ToastProvider>{children}</ToastProvider>
-              </OverlayProvider>
+              {children}
+              <ToastHost />
             </ThemeScope>
           </QueryClientProvider>
         </ServicesContext>

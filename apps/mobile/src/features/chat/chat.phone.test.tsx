@@ -21,7 +21,6 @@ import { ActiveChatBanner } from "./ActiveChatBanner";
 import { ChatKeeper } from "./ChatKeeper";
 import { ChatScreen } from "./ChatScreen";
 import { SummaryScreen } from "./summary/SummaryScreen";
-import { Thread } from "./thread/Thread";
 
 jest.mock("@porchlight/client/call");
 jest.mock("@porchlight/client/messages");
@@ -127,7 +126,6 @@ beforeEach(async () => {
     ["content", "resources", "north"],
     [{ id: "r", campusId: "north", kind: "emergency", name: "Campus Safety", phone: "555-0100" }],
   );
-  queryClient.setQueryData(["code", "thread"], { Thread });
   call.mockResolvedValue({ refusal: null, crisis: "none" });
   watchMessages.mockReturnValue(() => {});
   openLink.mockResolvedValue(true);

@@ -1,5 +1,3 @@
-import { OverlayProvider } from "@gluestack-ui/overlay";
-import { ToastProvider } from "@gluestack-ui/toast";
 import { afterEach, beforeEach, expect, jest, test } from "@jest/globals";
 import { setArticleSaved } from "@porchlight/client/account";
 import { rereadLibrary } from "@porchlight/client/articles";
@@ -8,6 +6,7 @@ import { onlineManager, QueryClient, QueryClientProvider } from "@tanstack/react
 import { act, fireEvent, render, renderRouter, screen } from "expo-router/testing-library";
 import fc from "fast-check";
 import { Linking, RefreshControl, Share } from "react-native";
+import { ToastHost } from "@/components/ToastHost";
 import { ResourcesScreen } from "@/features/resources/ResourcesScreen";
 import { useSession } from "@/features/session/session";
 import { ServicesContext } from "@/providers/services";
@@ -60,8 +59,6 @@ function open(initialUrl, user = {}) {
     campus: { country: "US" },
   });
   const queries = new QueryClient({ defaultOptions: { queries: { retry: false } } });
-  // Jest has no import(), by which the app loads this.
-  queries.setQueryData(["typesetter"], () => TypesetMarkdown);
   renderRouter(
     {
       content: ContentScreen,
@@ -74,9 +71,8 @@ function open(initialUrl, user = {}) {
       wrapper: ({ children }) => (
         <ServicesContext value={services}>
           <QueryClientProvider client={queries}>
-            <OverlayProvider>
-              <ToastProvider>{children}</ToastProvider>
-            </OverlayProvider>
+            {children}
+            <ToastHost />
           </QueryClientProvider>
         </ServicesContext>
       ),

@@ -1,11 +1,10 @@
-import { useQuery } from "@tanstack/react-query";
 import type { ComponentType, ReactNode } from "react";
 import { Screen } from "@/components/Screen";
 import { SkeletonRows } from "@/components/Skeleton";
 import { StatusView } from "@/components/StatusView";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
 import { useOnline } from "@/lib/useOnline";
-import { deferredChunkQuery } from "./deferredChunkQuery";
+import { useDeferredChunk } from "./useDeferredChunk";
 import type { DeferredChunk } from "./importDeferredChunk";
 
 type ScreenName = keyof DeferredChunk["screens"];
@@ -17,7 +16,7 @@ function LoadingStatus({ isError, onRetry }: { isError: boolean; onRetry: () => 
 }
 
 function DeferredScreen({ name }: { name: ScreenName }): ReactNode {
-  const { data: chunk, isError, refetch } = useQuery(deferredChunkQuery);
+  const { data: chunk, isError, refetch } = useDeferredChunk();
   const LoadedScreen = chunk?.screens[name];
   if (LoadedScreen) return <LoadedScreen />;
   return (

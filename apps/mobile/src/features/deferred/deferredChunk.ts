@@ -1,4 +1,5 @@
 import { loadLocalScreen } from "@porchlight/client/chat/localScreen";
+import { ToastHost } from "@/components/ToastHost";
 import { ChatScreen } from "@/features/chat/ChatScreen";
 import { SummaryScreen } from "@/features/chat/summary/SummaryScreen";
 import { ContentScreen } from "@/features/content/ContentScreen";
@@ -26,6 +27,7 @@ import { SettingsScreen } from "@/features/settings/SettingsScreen";
  */
 export const deferredChunk = {
   loadLocalScreen,
+  ToastHost,
   screens: {
     ArticleScreen,
     AvatarScreen,

@@ -1,5 +1,3 @@
-import { OverlayProvider } from "@gluestack-ui/overlay";
-import { ToastProvider } from "@gluestack-ui/toast";
 import { beforeEach, expect, jest, test } from "@jest/globals";
 import { savePreferences } from "@porchlight/client/account";
 import { call } from "@porchlight/client/call";
@@ -8,6 +6,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { openSettings } from "expo-linking";
 import { act, fireEvent, renderRouter, screen, waitFor } from "expo-router/testing-library";
 import { getDocsFromServer } from "firebase/firestore";
+import { ToastHost } from "@/components/ToastHost";
 import { useSession } from "@/features/session/session";
 import { DeleteAccountScreen } from "@/features/settings/DeleteAccountScreen";
 import { SettingsScreen } from "@/features/settings/SettingsScreen";
@@ -51,9 +50,8 @@ function open(initialUrl, permission = "granted") {
   const wrapper = ({ children }) => (
     <ServicesContext value={services}>
       <QueryClientProvider client={cache}>
-        <OverlayProvider>
-          <ToastProvider>{children}</ToastProvider>
-        </OverlayProvider>
+        {children}
+        <ToastHost />
       </QueryClientProvider>
     </ServicesContext>
   );
