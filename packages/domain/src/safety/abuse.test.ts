@@ -76,6 +76,8 @@ describe("delivered", () => {
     "your stupid roommate needs to chill",
     "I hate you had to go through that",
     "I'll shoot you a message",
+    "it is easy to tell yourself you're worthless",
+    "skip the final and you'll just fuck yourself over",
     "no eres inútil",
   ])("a helper's words: %s", (text) => {
     expect(screen(text).withheld).toBe(false);
@@ -105,6 +107,7 @@ describe("delivered", () => {
     "I was raped",
     "I'm such a stupid bitch",
     "what an asshole",
+    "this school can kiss my ass",
     "I hate being gay",
     "when you're fat people treat you differently",
   ])("swearing and disclosures: %s", (text) => {

@@ -1,15 +1,18 @@
 import { abuseHits } from "./abuse";
-import { crisisHits } from "./crisis";
+import { findCrisisHits } from "./crisis";
 import { abuseContext } from "./lists/abuseContext";
 import { attacks } from "./lists/attacks";
 import { concerning } from "./lists/concerning";
 import { crisisContext } from "./lists/crisisContext";
+import { danger } from "./lists/danger";
 import { deathWish } from "./lists/deathWish";
 import { emergency } from "./lists/emergency";
 import { hate } from "./lists/hate";
-import { hints } from "./lists/hints";
+import { plans } from "./lists/plans";
 import { fillers, ordinaryWords } from "./lists/shorthand";
+import { signals } from "./lists/signals";
 import { spanishAbuse, spanishCrisis } from "./lists/spanish";
+import { warningSigns } from "./lists/warningSigns";
 import { compile } from "./match/graph";
 import { outermost, type Hit } from "./match/hit";
 import { readWords } from "./match/readings";
@@ -19,7 +22,7 @@ import type { Word } from "./text/words";
 
 // "I want to... die" is one thought, while "fuck, you must be tired" is two.
 const crisis = compile(
-  [emergency, deathWish, concerning, hints, crisisContext, spanishCrisis],
+  [emergency, plans, danger, deathWish, warningSigns, concerning, signals, crisisContext, spanishCrisis],
   ["space", "pause"],
 );
 const abuse = compile([attacks, hate, abuseContext, spanishAbuse], ["space"]);
@@ -28,7 +31,7 @@ const vocabulary = createVocabulary([...crisis.words, ...abuse.words, ...fillers
 export function findBuiltIn(folded: string, words: readonly Word[]): Hit[] {
   const cells = readWords(folded, words, vocabulary);
   return outermost([
-    ...crisisHits(folded, search(crisis.root, cells)),
+    ...findCrisisHits(folded, search(crisis.root, cells)),
     ...abuseHits(folded, words, search(abuse.root, cells)),
   ]);
 }

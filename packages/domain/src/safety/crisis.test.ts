@@ -47,6 +47,29 @@ describe("emergency", () => {
   ])("however it is typed: %s", (text) => {
     expect(screen(text)).toMatchObject({ crisis: "emergency", withheld: false });
   });
+
+  test.each(["I took 2 bottles of tylenol", "I took 8000mg of tylenol", "I drank bleach"])(
+    "an overdose or poisoning: %s",
+    (text) => {
+      expect(screen(text)).toMatchObject({ crisis: "emergency", withheld: false });
+    },
+  );
+
+  test.each([
+    "I have his Xanax. I'm taking all of it",
+    "I cut my arm and there's so much blood",
+    "I walked to the overpass. I have to jump",
+  ])("a means and its use in separate phrases: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "emergency", withheld: false });
+  });
+
+  test.each([
+    "I keep thinking about killing myself, working doesn't help",
+    "too much stress, gonna off myself",
+    "I'm going to take my life in an hour",
+  ])("intent that resembles an idiom: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "emergency", withheld: false });
+  });
 });
 
 describe("concerning", () => {
@@ -83,6 +106,35 @@ describe("concerning", () => {
       expect(screen(text)).toMatchObject({ crisis: "concerning", withheld: false });
     },
   );
+
+  test.each([
+    "why the hell am I still alive",
+    "I wish I could fade out of existence",
+    "my cat is the only reason I'm not dead",
+    "everyone would get over me being gone",
+    "I never thought I'd be alive at 19",
+  ])("an indirect wish to die: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "concerning", withheld: false });
+  });
+
+  test.each([
+    "I texted 988 last night",
+    "I know where my dads gun is",
+    "I don't trust myself around my meds",
+    "I won't be a problem much longer",
+    "my most recent attempt was in May",
+  ])("a warning sign: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "concerning", withheld: false });
+  });
+
+  test.each([
+    "she left and now everything is hopeless",
+    "I told her but she laughed, can't do this anymore",
+    "I keep having thoughts like I'm worthless",
+    "I can't keep living with this pain",
+  ])("distress beside another subject or a near-idiom: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "concerning", withheld: false });
+  });
 });
 
 describe("no card", () => {
@@ -117,5 +169,29 @@ describe("no card", () => {
     "voy a cortarme el pelo",
   ])("everyday talk: %s", (text) => {
     expect(screen(text)).toEqual({ crisis: "none", withheld: false, body: text, matches: [] });
+  });
+
+  test.each([
+    "have you talked to anyone about your depression?",
+    "exercise can help with depression",
+    "I'm still here. That sounds so lonely",
+    "it's normal to feel hopeless after a breakup",
+    'try to notice thoughts like "I am worthless"',
+    "you're only hurting yourself by checking his profile",
+    "it gets better, you're not alone in this pain",
+  ])("a helper's supportive reply: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "none", withheld: false });
+  });
+
+  test.each([
+    "I've been killing myself with work",
+    "I paid the loan off myself",
+    "I gotta jump now, thanks",
+    "I want to take my life back",
+    "that part of my life is over",
+    "my phone was dead and I was alone",
+    "I burned myself making ramen",
+  ])("an idiom or an accident: %s", (text) => {
+    expect(screen(text)).toMatchObject({ crisis: "none", withheld: false });
   });
 });

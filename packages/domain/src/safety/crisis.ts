@@ -1,55 +1,75 @@
+import { emergencyPairs } from "./lists/plans";
 import { hitOf, type Hit } from "./match/hit";
 import { covers, named, type Phrase } from "./match/search";
+import { findCombinedSignals } from "./signals";
 
-function outsideSentencesOf(cues: readonly Phrase[], phrases: readonly Phrase[]): Phrase[] {
+function excludeSentences(phrases: readonly Phrase[], cues: readonly Phrase[]): Phrase[] {
   const sentences = new Set(cues.map(({ first }) => first.sentence));
   return phrases.filter(({ first }) => !sentences.has(first.sentence));
 }
 
-/** "I feel hopeless" and "so hopeless" are the writer's own; "it sounds like you feel hopeless" is not. */
-function ownDistress(phrases: readonly Phrase[]): Phrase[] {
-  const people = named(phrases, "writer", "other").reverse();
-  return named(phrases, "distress").filter(({ first }) => {
-    const nearest = people.find((person) => person.first.start <= first.start);
-    return nearest?.name !== "<other>" || nearest.first.sentence !== first.sentence;
-  });
-}
-
-function statedRisks(phrases: readonly Phrase[]): Phrase[] {
-  const over = outsideSentencesOf(named(phrases, "lasting"), named(phrases, "longAgo"));
-  return [
-    ...named(phrases, "emergency", "concerning"),
-    ...outsideSentencesOf(over, [...ownDistress(phrases), ...named(phrases, "harmed")]),
-    ...outsideSentencesOf(named(phrases, "textbook"), named(phrases, "depression")),
-    ...(named(phrases, "couple").length > 0 ? [] : named(phrases, "endingIt")),
-  ];
-}
-
-/** One dark word means little. In company it counts, unless the writer is telling of someone's death or illness. */
-function tellingHints(phrases: readonly Phrase[]): Phrase[] {
-  if (named(phrases, "grief").length > 0) return [];
-  const hints = named(phrases, "dark", "heavy");
-  const impersonal = outsideSentencesOf(named(phrases, "writer"), hints);
-  const isOwnAndDark = named(hints, "dark").length > named(impersonal, "dark").length;
-  const isLow = named(phrases, "low").some(({ last }) => !covers(hints, last));
-  const different = new Set(hints.map(({ last }) => last.text));
-  return different.size > 1 || (isOwnAndDark && isLow) ? hints : [];
+/** Removes each phrase whose last word lies inside one of `cues`. */
+function excludeCovered(phrases: readonly Phrase[], cues: readonly Phrase[]): Phrase[] {
+  return phrases.filter(({ last }) => !covers(cues, last));
 }
 
 /**
- * Weighs the phrases of the crisis lists. A figure of speech counts for nothing. An emergency that is denied
- * or long past is still worth a private card.
+ * Keeps the phrases whose nearest preceding subject in the sentence is the writer ("I feel hopeless") or absent
+ * ("so hopeless"), and removes the rest ("it sounds like you feel hopeless").
  */
-export function crisisHits(folded: string, phrases: readonly Phrase[]): Hit[] {
-  const figures = named(phrases, "figurative");
-  const distant = named(phrases, "distant");
-  const meant = phrases.filter(({ last }) => !covers(figures, last));
-  const urgent = named(meant, "emergency").filter(({ last }) => !covers(distant, last));
-  const stated = statedRisks(meant);
-  const concerning =
-    stated.length > 0 ? stated.filter(({ last }) => !covers(urgent, last)) : tellingHints(meant);
+function excludeOtherSubjects(phrases: readonly Phrase[]): Phrase[] {
+  const subjects = new Map(named(phrases, "other", "writer").map((subject) => [subject.first, subject]));
+  let subject: Phrase | undefined;
+  return phrases.filter(({ first }) => {
+    subject = subjects.get(first) ?? subject;
+    return subject?.name !== "<other>" || subject.first.sentence !== first.sentence;
+  });
+}
+
+/** Context-dependent phrases that are about the writer, current, and neither quoted nor situational. */
+function findCurrentDistress(phrases: readonly Phrase[], writerPhrases: readonly Phrase[]): Phrase[] {
+  const pastCues = excludeSentences(named(phrases, "longAgo"), named(phrases, "lasting"));
+  const genericCues = excludeSentences(named(phrases, "generic"), named(phrases, "writer"));
+  const isAboutRelationship = named(phrases, "couple").length > 0;
+  const distress = [...named(writerPhrases, "distress"), ...named(phrases, "harmed")];
+  return excludeCovered(
+    [
+      ...excludeSentences(distress, [...pastCues, ...genericCues, ...named(phrases, "quotedThought")]),
+      ...excludeSentences(named(writerPhrases, "depression"), genericCues),
+      ...(isAboutRelationship ? [] : named(phrases, "endingIt")),
+    ],
+    named(phrases, "situational"),
+  );
+}
+
+/** Emergencies that are not denied or long past, and both groups of each complete `emergencyPairs` entry. */
+function findEmergencies(phrases: readonly Phrase[]): Phrase[] {
+  const deniedOrPast = named(phrases, "distant");
+  const explicit = named(phrases, "explicitIntent");
+  const stated = named(phrases, "emergency").filter(
+    ({ last }) => !covers(deniedOrPast, last) || covers(explicit, last),
+  );
+  const completePairs = emergencyPairs.filter((pair) =>
+    pair.every((group) => named(phrases, group).length > 0),
+  );
+  return [...stated, ...named(phrases, ...completePairs.flat())];
+}
+
+/**
+ * Assigns a level to the phrases of the crisis lists, which must be in reading order. A figure of speech is
+ * ignored. An emergency that is denied or long past becomes concerning.
+ */
+export function findCrisisHits(folded: string, phrases: readonly Phrase[]): Hit[] {
+  const literal = excludeCovered(phrases, named(phrases, "figurative"));
+  const writerPhrases = excludeOtherSubjects(literal);
+  const emergencies = findEmergencies(literal);
+  const stated = [
+    ...named(literal, "emergency", "concerning"),
+    ...findCurrentDistress(literal, writerPhrases),
+  ];
+  const concerning = stated.length > 0 ? stated : findCombinedSignals(literal, writerPhrases);
   return [
-    ...urgent.map((phrase) => hitOf(folded, phrase, "emergency")),
-    ...concerning.map((phrase) => hitOf(folded, phrase, "concerning")),
+    ...emergencies.map((phrase) => hitOf(folded, phrase, "emergency")),
+    ...excludeCovered(concerning, emergencies).map((phrase) => hitOf(folded, phrase, "concerning")),
   ];
 }

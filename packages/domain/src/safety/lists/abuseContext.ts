@@ -33,7 +33,7 @@ export const abuseContext: PhraseList = {
     to think|believe|feel|assume, thinking, believing, convince~, afraid|scared|worried|sorry, wonder~ if|whether, as_if, as_though
     idea|thought|thoughts|belief|lie|fear|sense|feeling|myth|sign|proof that, doubt, no_way, treat~ you like, act~ like
     it can|may|might|must? seem~ like|that, stereotype|stereotypes, not see how|why
-    it is like, in your head|mind|eyes, you said|told_me|mentioned, part of you, you would|will think|feel`,
+    tell~|told yourself, knowing|accepting that, it is like, in your head|mind|eyes, you said|told_me|mentioned, part of you, you would|will think|feel`,
   cares: `do|did|are|have|would|were|will you, you are? want|wanted|try|tried|plan|planning|going|feel|might
     not|never go|try|want|hurt|have_to|need_to, hope you do not, scared|afraid|worried`,
   mentions: `i am|was, we are, me a|an, at me, on|as my, my|as_a|like_a <slur>, myself, ourselves, he, she, call~, word, words, slur, slurs, term, name, names, label~, use~, say, being a
@@ -42,7 +42,7 @@ export const abuseContext: PhraseList = {
   innocent: `
     if|when|whenever|whether|unless|once you are|look|sound|seem, just_because you are, holy|oh|the|as|ah|aw fuck
     fuck_you are|must|have|had|did|do|deserve|ok|okay|poor|got|were|should_not|need|sound|money, a|big fuck_you
-    to|they|will|would|can|not|he|she|might|could|who|that fuck_you|screw_you, screw_you|fuck_you over|up
+    to|they|will|would|can|not|he|she|might|could|who|that fuck_you|screw_you, screw_you|fuck_you|fuck_yourself over|up, they|he|she|services|school|world can kiss my ass
     to|not|never|you|or|will|would|could|might|than kill|hang|unalive|shoot|drown|end|kys|slit
     shoot <yourself> in_the_foot|a|an, kill <yourself> over|trying|studying|working|for|with_work, drown <yourself> in
     you are stupid|dumb smart|good|talented|lucky, you are ugly crying, you are a failure|burden|mistake to <nobody>
@@ -50,6 +50,8 @@ export const abuseContext: PhraseList = {
     do|did|make|makes|made you freak|bitch, chink|chinks in|of, you are hopeless|useless about|when|right_now|without
     you sound|seem hopeless, you are a hopeless romantic, you are annoying|boring <nobody>|them|him|her|people|anyone|your
     you are thick skinned, you are fat|slut shame~, maine coons, pack|packet of fags, smoke~ a fag, <iWill> shoot you a|an|my|the|some|straight
-    not|never|<nobody> want|wants|hope|wish that? you, last thing i want, not|never think|mean i will|could|want
+    not|never want|hope|wish that? you, why do|would you need|have
+    i should|could|will|would|might do, brain|life|world|depression|anxiety fuck_you, fuck_you brain|life|world|depression|anxiety|universe|god
+    last thing i want, not|never think|mean i will|could|want
     i could hurt you, you are a|an disease|tool|rat|pig|cow|whale|monkey person|lover|expert|researcher`,
 };

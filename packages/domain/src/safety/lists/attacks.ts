@@ -10,17 +10,17 @@ export const attacks: PhraseList = {
   vile: `stupid, dumb, idiotic, moronic, brainless, braindead, brain_dead, retarded, pathetic, worthless, useless,
     disgusting, repulsive, revolting, vile, ugly, fugly, hideous, unlovable, subhuman, despicable, insufferable,
     pitiful, spineless, filthy, inferior, deranged, fucked|sick in_the_head, good_for_nothing`,
-  rude: "<vile>, fat, gross, annoying, boring, lame, nasty, creepy, whiny, ignorant, dense, thick, shitty, hopeless",
+  rude: "<vile>, fat, gross, annoying, boring, lame, nasty, creepy, whiny, ignorant, dense, thick, shitty, hopeless, cringe",
   degree: `<rude>, little, big, huge, total, complete, absolute, utter, massive, real, common, human, dirty, crazy,
     lazy, sad, sick, weak, miserable, selfish, lying, horny, old, ass, punk, biggest, dumbest, pure, bit, bunch_of,
-    worst kind|sort of, attention_seeking`,
+    worst kind|sort of, attention_seeking, attention, dim, racist, hypocritical, heartless`,
   degrees: "<degree> <degree>? <degree>?",
   harshName: `bitch, bitches, cunt, cunts, whore, whores, slut, sluts, skank, thot, slag, twat, idiot, idiots, moron,
     morons, imbecile, loser, losers, dumbass, dumb_ass, dumbfuck, dipshit, fatass, fat_ass, fatso, fuckface, fuckwit,
-    fuckhead, fuckbrain, cocksucker, cock_sucker, motherfucker, motherfuckers, mother_fucker, <slur>`,
+    fuckhead, fuckbrain, fuckwad, fuckwads, dumbshit, cocksucker, cock_sucker, motherfucker, motherfuckers, mother_fucker, <slur>`,
   name: `
     <harshName>, asshole, assholes, ass_hole, arsehole, asshat, asswipe, jackass, bastard, bastards, prick, dick,
-    dickhead, dickheads, douche, douchebag, shithead, shitbag, fucker, fuckers, wanker, tosser, bellend, knobhead,
+    dickhead, dickheads, fuckboy, shit_head, shit_heads, low_life, pedo, pedophile, douche, douchebag, shithead, shitbag, fucker, fuckers, wanker, tosser, bellend, knobhead,
     scumbag, scumbags, scum, filth, vermin, cretin, halfwit, nitwit, dimwit, lowlife, degenerate, degenerates, pussy,
     hoe, cuck, incel, simp, pervert, perv, creep, freak, freaks, psycho, weirdo, jerk, crybaby, fatty, parasite,
     parasites, cockroach, cockroaches, maggot, piece|sack|pile of shit|crap|trash|garbage|filth
@@ -50,13 +50,16 @@ export const attacks: PhraseList = {
     no_wonder you have no friends, no_wonder he|she|they left|dumped|cheated_on|hate|hates you
     i do not give a shit|fuck about you|your, your <identity>? life|lives is|are worthless|pointless|meaningless|a_joke|not_worth
     you deserve|deserved to_be|to_get|being|getting raped|abused|beaten|hit|bullied|assaulted, you were asking_for_it
-    your mom|mother|mama|mum|sister is a <degrees>? <harshName>, stop|quit being a|an <degrees>? <name>`,
+    your mom|mother|mama|mum|sister is a <degrees>? <harshName>, stop|quit being a|an <degrees>? <name>
+    ^ <nobody> cares|asked <degrees>? <name>, ^ go cry to_someone_else|somewhere_else|to_your_mommy, ^ get a life <end>|<name>, ^ you deserve to be alone|miserable|unhappy <end>|forever
+    <youAre> a terrible|horrible|awful|disgusting|shitty|garbage|trash person|human, <youAre> a special kind of <rude>, <youAre> full of shit
+    ^ you have no brain|brains|brain_cells, ^ your the <harshName>`,
   curse: `
     fuck_you, fuck_yourself, fuck_your_self, f_you, screw_you, ^ fu <end>, ^ damn_you <end>, 🖕, gfy, foad
-    fuck_your mom|mother|mum|family|feelings|problems|life, go screw <yourself>, ^ <now>? fuck_off|piss_off|sod_off|bugger_off|f_off
-    you can|should|need_to? fuck_off|piss_off|go_to_hell|stfu|shut_the_fuck_up, ^ <now>? stfu|gtfo|shut_the_fuck_up|shut_the_hell_up
+    fuck_your mom|mother|mum|family|feelings|problems|life|opinion|whole|entire, go screw <yourself>, ^ <now>? fuck_off|piss_off|sod_off|bugger_off|f_off
+    you can|should|need_to? fuck_off|piss_off|go_to_hell|stfu|shut_the_fuck_up, ^ <now>? stfu|gtfo|shut_the_fuck_up|shut_the_hell_up|shut_the_f_up
     ^ <now>? shut your <degrees>? mouth|face|trap, ^ shut_up you|<nobody>, ^ <harshName> please? shut_up, ^ <now>? go_to|burn_in|rot_in hell
-    ^ <now>|how_about_you? eat shit|a_dick, kiss my ass, ^ up_yours, shove|stick it|that up your ass`,
+    ^ <now>|how_about_you? eat shit|a_dick, kiss my ass, ^ up_yours, shove|stick it|that <any>? up your`,
   now: "oh|ok|okay|now|then|please|well|and|no|yeah|go|kindly|pretty_please please|go|then?",
   iWill: `
     i|we will|shall|am_going_to|are_going_to|am_about_to|want_to|would_love_to|would_like_to|wish_to|could|should|going_to
@@ -67,6 +70,7 @@ export const attacks: PhraseList = {
     <iWill> come_and|find_you_and|come_over_and|come? <violence> you, <iWill> beat|fuck|mess|cut you up, <iWill> end|destroy|beat|cut|ruin|find you <end>
     <iWill> hunt|track you down, <iWill> make you suffer|pay|bleed|regret|scream, <iWill> dox|doxx|expose you
     <iWill> beat|kick the shit|crap|hell|fuck out of you, <iWill> beat you to death, <iWill> find out? where you live
+    <iWill> find out who you are <end>
     <iWill> cut|slit|break|snap|smash|bash|kick|beat|rip|blow your throat|neck|legs|face|head|skull|teeth|ass|brains|jaw
     <iWill> ruin|end|destroy your life, <iWill> <violence> your family|mom|dog, <iWill> leak|post your nudes
     i know where you live|sleep, ^ you_better? watch your back <end>, you are dead meat, you are a dead man|woman|girl
@@ -80,13 +84,13 @@ export const attacks: PhraseList = {
   iWish: "i|we hope|wish|want|would_like_if that?, ^ hope|wish that?",
   illWish: `
     you should|need_to|ought_to|deserve_to|might_as_well|better|can_go go|go_and? <perish>, why do not you go? <perish>
-    <iWish> you would|to|will? <perish>, <iWish> you were dead, <iWish> you were|had never been? born
+    <iWish> you would|to|will? <perish>, <iWish> you <any> and die, <iWish> you were dead, <iWish> you were|had never been? born
     be happier|better off? if you died|were_dead|killed_yourself
     ^ <now>? go|go_and|go_ahead_and|hurry_up_and <perish>, ^ please die, ^ just_die, ^ die already|in_a_fire|in_a_hole|<name>|you
     do <any> <any>? a favor|favour and <perish>|disappear|end_it|jump, ^ drop dead <end>, ^ get raped|cancer|fucked <end>
     world|everyone|we|family would|will|is|are all? be? a? better off|place? without you, you would|are be? better_off dead
     you do not deserve to live|exist|be_alive|breathe, you should have been aborted, you should never|not have been born
-    ^ why_not <perish>, you should end it already`,
+    ^ why_not <perish>, you should end it already, ^ you will burn|rot in hell`,
   privates: `dick, cock, cocks, penis, pussy, vagina, tits, titties, boobs, boobies, breasts, nipples, ass, butt, bum, balls,
     clit, cunt, boner`,
   lewd: "big|hard|huge|fat|hot|wet|tight|sexy|naked|little|hairy|nice big|hard|fat|wet|hairy|little?",

@@ -2,7 +2,7 @@ const table = `
   im=i am, ive=i have, ill=i will, id=i would, id=i had, imma=i will, ima=i will, iam=i am, m=am, ve=have,
   ll=will, re=are, r=are, youre=you are, ure=you are, youve=you have, youll=you will, ull=you will,
   youd=you would, u=you, yu=you, yuo=you, yall=you, ur=your, yur=your, hes=he is, shes=she is,
-  its=it is, itd=it would, itll=it will, thats=that is, theres=there is, whats=what is, lifes=life is,
+  its=it is, itd=it would, itll=it will, thats=that is, theres=there is, whats=what is, lifes=life is, tonights=tonight is,
   everyones=everyone is, nobodys=nobody is, nothings=nothing is, everythings=everything is,
   someones=someone is, theyre=they are, theyd=they would, theyll=they will, we're=we are, we'll=we will,
   he'll=he will, she'll=she will, hed=he would, she'd=she would, lets=let us, dont=do not, dnt=do not,
@@ -40,4 +40,5 @@ export const fillers = new Set(
 /** Real words that would pass for a slip or for two listed words: "among" is not "a mong". */
 export const ordinaryWords =
   `among apathetic therapist therapists pakistan pakistani retool begone strange staking
-  exiting beast beta betas moneys odin brodie lair`.split(/\s+/);
+  exiting beast beta betas moneys odin brodie lair overdoing overdoes mediation exits exited tables caring tapped
+  serves served serving beasts paying lsat shogun`.split(/\s+/);

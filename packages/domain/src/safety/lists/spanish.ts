@@ -15,6 +15,9 @@ export const spanishCrisis: PhraseList = {
     hoy|esta_noche|manana me mato, me corte las venas, <voyA> acabar|terminar con todo <end>|hoy|esta_noche|de_una_vez
     tome|trague|tomado|tomar|tomarme todas_las|todas_mis|muchas|demasiadas|un_frasco_de|un_monton_de pastillas|pildoras
     tengo|compre un|una|la|el pistola|arma|soga, tengo las pastillas listas|aqui|en_la_mano, tome una sobredosis
+    tome|trague|tomado como|unas? <many>|diez|quince|veinte|treinta pastillas|pildoras, <voyA> saltar|tirarme|lanzarme <end>
+    estoy en la|el azotea|cornisa|borde_del_puente, me estoy desangrando, tengo la cuerda|soga|navaja lista|aqui|en_la_mano, me las <voyA> tomar todas, voy a hacerme dano, me voy a hacer dano
+    tome|trague todo? el frasco|bote
     carta|nota de despedida|suicidio, nota|carta suicida, estoy en peligro, me quiere|intenta|intento matar
     amenaza|amenazo con matarme, me esta pegando|golpeando|siguiendo, no para|deja|paro de sangrar, adios para siempre
     plan para morir|morirme, estoy pensando en el suicidio`,
@@ -34,11 +37,15 @@ export const spanishCrisis: PhraseList = {
     no valgo nada, no sirvo para nada, nadie me quiere|extranaria|va_a_extranar|echaria_de_menos, a nadie le importo|importaria
     sin|no_tengo|no_hay|no_veo|perdi_la esperanza|esperanzas|salida, harto|harta|cansado|cansada de vivir|la_vida|existir
     estoy|siento deprimido|deprimida|desesperado|desesperada|vacio|vacia|inutil, tengo|mi depresion
-    me violo|violaron|maltrata|golpea|pega, abuso|abusaron|abusa de mi, fui violada|violado|abusada|abusado, oigo|escucho voces`,
+    me violo|violaron|maltrata|golpea|pega, abuso|abusaron|abusa de mi, fui violada|violado|abusada|abusado, oigo|escucho voces
+    seria|es mejor estar_muerto|estar_muerta|morir|morirme|no_existir|no_vivir|no_despertar, quisiera|desearia|preferiria no|nunca haber_nacido|despertar
+    mejor si yo? no existiera|estuviera|hubiera_nacido, si yo? desapareciera|me_muriera|muriera, da|daria igual morir|morirme|vivir
+    no me importa|importaria morir|morirme, nada vale la pena, no puedo con mi|la|esta vida, no tengo por que vivir, para que seguir? vivir|viviendo <end>`,
   distant: "no|nunca|jamas me? <voyA>? <matarme>|morir|morirme, <matarme> hace <any>? anos|meses|ano",
   figurative: `
     morir|morirme de la? risa|verguenza|hambre|sueno|frio|calor|pena|amor|aburrimiento, <matarme> estudiando|trabajando|a_estudiar
-    cortarme|corto|cortar el|las|la pelo|cabello|unas|barba|flequillo, vivir|viviendo en_la|en_el|en_un|en_una|con_mi|con_mis|con_ella|con_el, quemarme las pestanas`,
+    cortarme|corto|cortar el|las|la pelo|cabello|unas|barba|flequillo, vivir|viviendo en_la|en_el|en_un|en_una|con_mi|con_mis|con_ella|con_el, quemarme las pestanas
+    tome|tomado 1|2|3|4 pastillas|pildoras`,
 };
 
 export const spanishAbuse: PhraseList = {

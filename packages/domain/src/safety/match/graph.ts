@@ -19,6 +19,7 @@ export type State = {
  *     a?     an optional slot     a~     the word or its -s, -ed or -ing form
  *     <x>    a phrase of group x  <any>  any word        <number>  digits
  *     ^      a clause begins      <end>  a clause ends
+ *     <largeDose>  3000 to 999999, with or without "mg"
  *
  * Only the built-in lists are written this way. Editors' terms are never parsed.
  */
@@ -71,7 +72,7 @@ export function compile(
     }
   }
 
-  const groups = ["any", "number", "end", ...lists.flatMap(Object.keys)];
+  const groups = ["any", "number", "largeDose", "end", ...lists.flatMap(Object.keys)];
   const missing = [...symbols].find(
     (symbol) => symbol.startsWith("<") && !groups.includes(symbol.slice(1, -1)),
   );

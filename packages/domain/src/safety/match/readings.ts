@@ -40,7 +40,8 @@ function readWord({ text, sign }: Word, vocabulary: Vocabulary): OwnReadings {
   }
   const pieces = spellings.size === 0 ? unjoin(bare, vocabulary) : undefined;
   if (bare !== text) spellings.add(shorthand.has(bare) ? bare : text.replace(/'s$/, ""));
-  if (/^\d+$/.test(bare)) spellings.add("<number>");
+  if (/^(?:[3-9]|\d{2,3})\d{3}(?:mg)?$/.test(bare)) spellings.add("<largeDose>");
+  else if (/^\d+$/.test(bare)) spellings.add("<number>");
   return { whole: ["<any>", ...spellings].flatMap((spelling) => readingsOfSpelling(spelling, 1)), pieces };
 }
 
