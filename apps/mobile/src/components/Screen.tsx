@@ -6,6 +6,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboa
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/goBack";
 import { usePageTitle } from "@/lib/usePageTitle";
+import { useScreenFocus } from "@/lib/useScreenFocus";
 import { themedStyles } from "@/theme/themedStyles";
 import { sizes, space, type SpaceName } from "@/theme/tokens";
 import { Divider } from "./Divider";
@@ -54,6 +55,7 @@ export function Screen({
   const [windowHeight, setWindowHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   usePageTitle(title);
+  const screenRef = useScreenFocus();
 
   const bottom = aboveTabs ? 0 : insets.bottom;
   const column = !wide && styles.column;
@@ -63,6 +65,7 @@ export function Screen({
   return (
     <View
       role="main"
+      ref={screenRef}
       style={[
         styles.page,
         {
