@@ -34,7 +34,7 @@ export function Chip({ label, icon, selected, role = "button", tile, style, ...r
       style={[styles.chip, tile && styles.tile, selected && styles.selected, style]}
       {...rest}
     >
-      {icon && <Icon icon={icon} color={color} size={tile ? 22 : 18} />}
+      {icon && <Icon icon={icon} color={color} size={tile ? 20 : 18} />}
       <Text color={color} style={styles.label}>
         {label}
       </Text>
@@ -56,7 +56,12 @@ const useStyles = themedStyles(({ colors, tints }) => ({
     borderColor: colors.line,
     backgroundColor: colors.panel,
   },
-  tile: { minHeight: sizes.control, paddingHorizontal: space.md, borderRadius: radius.control },
+  tile: {
+    minHeight: sizes.control,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radius.control,
+  },
   // The heavier edge shows the choice to those who cannot tell the colors apart.
   selected: {
     borderColor: colors.action,

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from "react-native-reanimated";
 import Svg, { Circle } from "react-native-svg";
+import { artColors } from "@/theme/artColors";
 import { motionMs, type Tone } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
@@ -56,7 +57,7 @@ export function ProgressRing({
           <Circle {...ring} stroke={colors.raised} />
           <Arc
             {...ring}
-            stroke={colors[tone]}
+            stroke={tone === "lamp" ? artColors.glassEdge : colors[tone]}
             strokeLinecap="round"
             strokeDasharray={length}
             animatedProps={arc}

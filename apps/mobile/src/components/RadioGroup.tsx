@@ -1,6 +1,7 @@
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
 import { CircleIcon } from "phosphor-react-native/src/icons/Circle";
 import type { ReactNode } from "react";
+import { getRadioTabIndex } from "./getRadioTabIndex";
 import { type Glyph, Icon } from "./Icon";
 import { ListGroup } from "./ListGroup";
 import { ListRow } from "./ListRow";
@@ -11,6 +12,7 @@ type Props<Value> = {
   options: readonly { value: Value; label: string; hint?: string; icon?: Glyph }[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
+  disabled?: boolean;
 };
 
 export function RadioGroup<Value extends string>({
@@ -18,7 +20,9 @@ export function RadioGroup<Value extends string>({
   options,
   value,
   onChange,
+  disabled,
 }: Props<Value>): ReactNode {
+  const values = options.map((option) => option.value);
   return (
     <ListGroup role="radiogroup" aria-label={label}>
       {options.map((option) => (
@@ -26,6 +30,8 @@ export function RadioGroup<Value extends string>({
           key={option.value}
           role="radio"
           aria-checked={option.value === value}
+          tabIndex={getRadioTabIndex(option.value, values, value)}
+          disabled={disabled}
           title={option.label}
           subtitle={option.hint}
           icon={option.icon}

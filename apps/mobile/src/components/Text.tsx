@@ -3,6 +3,13 @@ import { Text as NativeText, StyleSheet, type TextProps } from "react-native";
 import { type ColorName, typography } from "@/theme/tokens";
 import { useTheme } from "@/theme/useTheme";
 
+/** iOS enlarges titles less than body text, so that long words still fit. Android 14 does so by itself. */
+const dynamicTypeRamps: Partial<Record<keyof typeof typography, TextProps["dynamicTypeRamp"]>> = {
+  display: "largeTitle",
+  title: "title1",
+  subtitle: "title2",
+};
+
 type Props = TextProps & {
   variant?: keyof typeof typography;
   color?: ColorName;
@@ -31,6 +38,7 @@ export function Text({
   return (
     <NativeText
       {...(level && { role: "heading", "aria-level": level })}
+      dynamicTypeRamp={dynamicTypeRamps[variant]}
       style={[
         styles[variant],
         { color: colors[color] },

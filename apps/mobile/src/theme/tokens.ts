@@ -69,6 +69,8 @@ export const sizes = {
   touch: 44,
   control: 50,
   header: 56,
+  /** The minimum width of a tile in a wrapping grid, at the default font scale. */
+  tile: 130,
   /** The student app's column on a wide screen. */
   column: 600,
   /** From this window width there is room for two panes. */
@@ -88,6 +90,9 @@ export const typography = {
   caption: { fontSize: 13, lineHeight: 18, fontWeight: "400" },
   tiny: { fontSize: 11, lineHeight: 14, fontWeight: "400" },
 } as const;
+
+/** The largest font scale that fits the labels of an eight-column chart. */
+export const maxChartFontScale = 1.3;
 
 /** Safari on a phone zooms the page to any field with smaller text. */
 export const fieldFontSize = 16;

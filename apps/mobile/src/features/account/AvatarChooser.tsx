@@ -2,24 +2,33 @@ import { type AvatarId, avatarIds } from "@porchlight/domain/user";
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { Avatar } from "@/components/Avatar";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Touchable } from "@/components/Touchable";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, sizes, space } from "@/theme/tokens";
+import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
+
+const AVATAR_TO_CELL_RATIO = 0.75;
+const MAX_AVATAR_SIZE = 75;
 
 type Props = { value: AvatarId | null; onChange: (avatarId: AvatarId) => void; disabled?: boolean };
 
 export function AvatarChooser({ value, onChange, disabled }: Props): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  const size = Math.min(Math.round(width / 6), sizes.column / 8);
+  // Fewer rows in a compact window keep the usernames below in view.
+  const columnCount = useIsCompactHeight() ? 6 : 4;
+  const cellWidth = (Math.min(width, sizes.column) - 2 * space.lg) / columnCount;
+  const size = Math.min(Math.round(cellWidth * AVATAR_TO_CELL_RATIO), MAX_AVATAR_SIZE);
   return (
     <View role="radiogroup" aria-label="Avatar" style={styles.grid}>
       {avatarIds.map((id) => (
-        <View key={id} style={styles.cell}>
+        <View key={id} style={[styles.cell, { width: `${Math.floor(100 / columnCount)}%` }]}>
           <Touchable
             role="radio"
             aria-label={id.charAt(0).toUpperCase() + id.slice(1)}
             aria-checked={id === value}
+            tabIndex={getRadioTabIndex(id, avatarIds, value)}
             disabled={disabled}
             onPress={() => onChange(id)}
             style={[styles.ring, id === value && styles.chosen]}
@@ -33,8 +42,8 @@ export function AvatarChooser({ value, onChange, disabled }: Props): ReactNode {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  grid: { flexDirection: "row", flexWrap: "wrap", rowGap: space.xxs },
-  cell: { width: "25%", alignItems: "center" },
+  grid: { flexDirection: "row", flexWrap: "wrap", justifyContent: "center", rowGap: space.xxs },
+  cell: { alignItems: "center" },
   ring: { padding: space.xxs, borderRadius: radius.full, borderWidth: 3, borderColor: "transparent" },
   chosen: { borderColor: colors.action },
 }));

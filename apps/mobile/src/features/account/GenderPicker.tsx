@@ -1,6 +1,7 @@
 import { type Gender, genderSchema } from "@porchlight/domain/user";
 import type { ReactNode } from "react";
 import { Chip } from "@/components/Chip";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Row } from "@/components/Layout";
 
 export const genderNames: Record<Gender, string> = {
@@ -10,9 +11,9 @@ export const genderNames: Record<Gender, string> = {
   undisclosed: "Prefer not to say",
 };
 
-type Props = { value: Gender | null; onChange: (gender: Gender) => void; disabled?: boolean };
+type Props = { value: Gender | null; onChange: (gender: Gender) => void };
 
-export function GenderPicker({ value, onChange, disabled }: Props): ReactNode {
+export function GenderPicker({ value, onChange }: Props): ReactNode {
   return (
     <Row wrap role="radiogroup" aria-label="Gender">
       {genderSchema.options.map((gender) => (
@@ -21,7 +22,7 @@ export function GenderPicker({ value, onChange, disabled }: Props): ReactNode {
           role="radio"
           label={genderNames[gender]}
           selected={gender === value}
-          disabled={disabled}
+          tabIndex={getRadioTabIndex(gender, genderSchema.options, value)}
           onPress={() => onChange(gender)}
         />
       ))}

@@ -7,10 +7,15 @@ import { toggled } from "./toggled";
 
 const SHOWN_AT_FIRST = 6;
 
-type Props = { value: readonly Language[]; onChange: (languages: Language[]) => void; disabled?: boolean };
+type Props = {
+  value: readonly Language[];
+  onChange: (languages: Language[]) => void;
+  disabled?: boolean;
+  initiallyExpanded?: boolean;
+};
 
-export function LanguagePicker({ value, onChange, disabled }: Props): ReactNode {
-  const [expanded, setExpanded] = useState(false);
+export function LanguagePicker({ value, onChange, disabled, initiallyExpanded = false }: Props): ReactNode {
+  const [expanded, setExpanded] = useState(initiallyExpanded);
   // A language that is switched off should not vanish from under the finger.
   const [chosenAtFirst] = useState(value);
   const shown = languages.filter(

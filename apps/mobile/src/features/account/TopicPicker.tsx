@@ -1,15 +1,17 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions } from "react-native";
 import { Chip } from "@/components/Chip";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Row } from "@/components/Layout";
 import { SkeletonRows } from "@/components/Skeleton";
 import { StatusView } from "@/components/StatusView";
 import { topicGlyph } from "@/components/topicGlyph";
 import { useTopics } from "@/features/session/useTopics";
+import { sizes } from "@/theme/tokens";
 import { toggled } from "./toggled";
 
-/** In a narrower window a long word would break, so small phones and large text get one column. */
-const TWO_COLUMNS_FROM = 350;
+/** In points at the default font scale. In a narrower window, two columns have no room for icons. */
+const MIN_WINDOW_WIDTH_FOR_ICONS = 350;
 
 type Props = {
   value: readonly string[];
@@ -23,6 +25,7 @@ type Props = {
 export function TopicPicker({ value, onChange, single, disabled }: Props): ReactNode {
   const { data: topics, isError, isPaused, refetch } = useTopics();
   const { width, fontScale } = useWindowDimensions();
+  const hasIcons = width / fontScale >= MIN_WINDOW_WIDTH_FOR_ICONS;
   const retry = { label: "Try again", onPress: () => void refetch() };
 
   if (!topics && isPaused) return <StatusView kind="offline" />;
@@ -38,8 +41,9 @@ export function TopicPicker({ value, onChange, single, disabled }: Props): React
     );
   }
 
+  const topicIds = topics.map(({ id }) => id);
   // A topic that an editor has removed cannot be seen, so it must not count as chosen.
-  const chosen = value.filter((id) => topics.some((topic) => topic.id === id));
+  const chosen = value.filter((id) => topicIds.includes(id));
   return (
     <Row wrap align="stretch" role={single ? "radiogroup" : "group"} aria-label="Topics">
       {topics.map(({ id, label }) => (
@@ -48,11 +52,12 @@ export function TopicPicker({ value, onChange, single, disabled }: Props): React
           tile
           role={single ? "radio" : "checkbox"}
           label={label}
-          icon={topicGlyph(id)}
+          icon={hasIcons ? topicGlyph(id) : undefined}
           selected={chosen.includes(id)}
+          tabIndex={single ? getRadioTabIndex(id, topicIds, chosen[0]) : undefined}
           disabled={disabled}
           onPress={() => onChange(single ? [id] : toggled(chosen, id))}
-          style={{ flexGrow: 1, flexBasis: width / fontScale < TWO_COLUMNS_FROM ? "100%" : "40%" }}
+          style={{ flexGrow: 1, flexBasis: sizes.tile * fontScale, minWidth: "40%" }}
         />
       ))}
     </Row>

@@ -3,6 +3,8 @@ import dayjs from "dayjs";
 import { type ReactNode, useSyncExternalStore } from "react";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
+import { space } from "@/theme/tokens";
+import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
 
 const onReturn = (look: () => void): (() => void) => focusManager.subscribe(look);
 
@@ -14,12 +16,13 @@ function greeting(): string {
 }
 
 export function HomeHeading({ username }: { username: string }): ReactNode {
+  const isCompact = useIsCompactHeight();
   return (
-    <Column gap="none" grow>
+    <Column gap="none" grow style={{ paddingVertical: space.xs }}>
       <Text variant="caption" color="muted">
         {useSyncExternalStore(onReturn, greeting)}
       </Text>
-      <Text variant="title" level={1}>
+      <Text variant={isCompact ? "subtitle" : "title"} level={1} numberOfLines={1} adjustsFontSizeToFit>
         {username}
       </Text>
     </Column>

@@ -4,6 +4,7 @@ import { Avatar } from "@/components/Avatar";
 import { Screen } from "@/components/Screen";
 import { Touchable } from "@/components/Touchable";
 import { ActiveChatBanner } from "@/features/chat/ActiveChatBanner";
+import { UrgentHelp } from "@/features/chat/compose/UrgentHelp";
 import { useCurrentChat } from "@/features/chat/useCurrentChat";
 import { ForYouSection } from "@/features/content/ForYouSection";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
@@ -13,6 +14,7 @@ import { RequestBanner } from "@/features/matching/waiting/RequestBanner";
 import { SuspendedCard } from "@/features/notices/SuspendedCard";
 import { useMe, useSession } from "@/features/session/session";
 import { radius, space } from "@/theme/tokens";
+import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
 import { AskCard } from "./AskCard";
 import { HomeHeading } from "./HomeHeading";
 import { EditorCard, ModeratorCard } from "./StaffCards";
@@ -33,6 +35,7 @@ function ChatControls(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { username, avatarId, role, status } = useMe();
+  const isCompact = useIsCompactHeight();
   return (
     <Screen
       title="Home"
@@ -40,13 +43,17 @@ export function HomeScreen(): ReactNode {
       gap="md"
       headerContent={<HomeHeading username={username} />}
       actions={
-        <Touchable
-          aria-label="Your profile"
-          onPress={() => router.navigate("/profile")}
-          style={{ borderRadius: radius.full, marginRight: space.sm }}
-        >
-          <Avatar id={avatarId} />
-        </Touchable>
+        <>
+          {/* In a compact window the emergency strip can be below the visible area. */}
+          {isCompact && <UrgentHelp />}
+          <Touchable
+            aria-label="Your profile"
+            onPress={() => router.navigate("/profile")}
+            style={{ borderRadius: radius.full, marginRight: space.sm }}
+          >
+            <Avatar id={avatarId} />
+          </Touchable>
+        </>
       }
     >
       {role === "moderator" && <ModeratorCard />}

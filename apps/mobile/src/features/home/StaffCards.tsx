@@ -8,6 +8,7 @@ import { Card } from "@/components/Card";
 import { StepIntro } from "@/features/account/StepIntro";
 import { AlertsOffBanner } from "@/features/alerts/AlertsOffBanner";
 import { useAlertPermission, useAllowAlerts } from "@/features/alerts/useAlerts";
+import { QueueStatus } from "@/features/moderation/queue/QueueStatus";
 
 export function ModeratorCard(): ReactNode {
   const permission = useAlertPermission();
@@ -18,6 +19,7 @@ export function ModeratorCard(): ReactNode {
         <StepIntro title="Look after your campus">
           Review reports and flagged chats, and keep campus resources current.
         </StepIntro>
+        <QueueStatus />
         <Button
           label="Open the moderator queue"
           icon={ShieldCheckIcon}

@@ -1,6 +1,8 @@
-import { useWindowDimensions } from "react-native";
+import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
 
-/** A countdown ring gives way on a short screen, so that the words under it stay in view. */
-export function useRingSize(roomy: number): number {
-  return useWindowDimensions().height < 700 ? 112 : roomy;
+const COMPACT_SIZE = 112;
+
+/** Shrinks a countdown ring in a compact window, so that the text under it stays in view. */
+export function useRingSize(regularSize: number): number {
+  return useIsCompactHeight() ? COMPACT_SIZE : regularSize;
 }

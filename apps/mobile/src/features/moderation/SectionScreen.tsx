@@ -53,6 +53,7 @@ export function SectionScreen({ section, panes, children }: Props): ReactNode {
   return (
     <Screen
       title={`${section} · Moderation`}
+      back={() => router.dismissTo("/")}
       wide
       scroll={false}
       headerContent={heading}

@@ -11,7 +11,7 @@ export function SectionTabs(): ReactNode {
   const wide = useWide();
   return (
     <Tabs
-      backBehavior="none"
+      backBehavior="history"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) =>

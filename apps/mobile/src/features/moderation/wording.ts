@@ -22,7 +22,7 @@ function dayOf(at: number, now: number): string {
 }
 
 export function momentOf(at: number, now: number): string {
-  return `${dayjs(at).isSame(now, "day") ? "Today" : dayOf(at, now)}, ${dayjs(at).format("h:mm A")}`;
+  return `${dayjs(at).isSame(now, "day") ? "Today" : dayOf(at, now)}, ${dayjs(at).format("h:mm\u00a0A")}`;
 }
 
 /** "Suspended Jan 3 · Warned once, Dec 12" */

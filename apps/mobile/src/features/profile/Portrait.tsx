@@ -16,7 +16,7 @@ export function Portrait(): ReactNode {
   return (
     <Column gap="xxs" align="center" style={styles.portrait}>
       <Avatar id={avatarId} size={88} />
-      <Text variant="title" level={2} center style={styles.name}>
+      <Text variant="title" level={2} center numberOfLines={1} adjustsFontSizeToFit style={styles.name}>
         {username}
       </Text>
       <Text variant="caption" color="muted" center>

@@ -4,9 +4,7 @@ import { useWindowDimensions } from "react-native";
 import { Card } from "@/components/Card";
 import { Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
-import type { ColorName } from "@/theme/tokens";
-
-const NARROWEST = 130;
+import { type ColorName, sizes } from "@/theme/tokens";
 
 function Total({ count, label, color }: { count: number; label: string; color?: ColorName }): ReactNode {
   const { fontScale } = useWindowDimensions();
@@ -17,7 +15,7 @@ function Total({ count, label, color }: { count: number; label: string; color?: 
       role="group"
       aria-label={`${figure} ${label}`}
       gap="none"
-      style={{ flexGrow: 1, flexBasis: NARROWEST * fontScale }}
+      style={{ flexGrow: 1, flexBasis: sizes.tile * fontScale }}
     >
       <Text variant="display" color={color}>
         {figure}

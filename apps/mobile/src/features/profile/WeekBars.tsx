@@ -8,13 +8,11 @@ import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { artColors } from "@/theme/artColors";
 import { themedStyles } from "@/theme/themedStyles";
-import { motionMs, radius, space, typography } from "@/theme/tokens";
+import { maxChartFontScale, motionMs, radius, space, typography } from "@/theme/tokens";
 import { minutesFigure, weekInWords } from "./helpingWords";
 
 const TALLEST = 76;
 const FLAT = 3;
-/** Eight columns have room for this much larger text. A screen reader gets each week in full. */
-const LABEL_SCALE = 1.3;
 
 export const CHART_HEIGHT = TALLEST + 3 * typography.tiny.lineHeight + 2 * space.xs;
 
@@ -31,7 +29,7 @@ function Bar({ week, share, current, namesMonth }: BarProps): ReactNode {
     variant: "tiny",
     center: true,
     strong: current,
-    maxFontSizeMultiplier: LABEL_SCALE,
+    maxFontSizeMultiplier: maxChartFontScale,
   } as const;
 
   return (

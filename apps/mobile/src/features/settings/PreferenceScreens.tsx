@@ -1,23 +1,29 @@
-import type { Preferences } from "@porchlight/domain/user";
+import { genderSchema, type Preferences } from "@porchlight/domain/user";
 import type { ComponentType, ReactNode } from "react";
+import { Avatar } from "@/components/Avatar";
+import { Card } from "@/components/Card";
+import { RadioGroup } from "@/components/RadioGroup";
 import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { AvatarChooser } from "@/features/account/AvatarChooser";
-import { GenderPicker } from "@/features/account/GenderPicker";
+import { genderNames } from "@/features/account/GenderPicker";
 import { LanguagePicker } from "@/features/account/LanguagePicker";
 import { TopicPicker } from "@/features/account/TopicPicker";
+import { useMe } from "@/features/session/session";
 import { LockBanner } from "./LockBanner";
 import { usePreferences } from "./usePreferences";
+
+type PickerProps<Field extends keyof Preferences> = {
+  value: Preferences[Field];
+  onChange: (value: Preferences[Field]) => void;
+  disabled: boolean;
+};
 
 type Props<Field extends keyof Preferences> = {
   field: Field;
   title: string;
   intro: string;
-  picker: ComponentType<{
-    value: Preferences[Field];
-    onChange: (value: Preferences[Field]) => void;
-    disabled: boolean;
-  }>;
+  picker: ComponentType<PickerProps<Field>>;
 };
 
 function PickerScreen<Field extends keyof Preferences>({
@@ -41,13 +47,28 @@ function PickerScreen<Field extends keyof Preferences>({
   );
 }
 
+function AvatarPickerWithPreview(props: PickerProps<"avatarId">): ReactNode {
+  const { username } = useMe();
+  return (
+    <>
+      <Card gap="sm" style={{ alignItems: "center" }}>
+        <Avatar id={props.value} size={88} />
+        <Text variant="heading" center>
+          {username}
+        </Text>
+      </Card>
+      <AvatarChooser {...props} />
+    </>
+  );
+}
+
 export function AvatarScreen(): ReactNode {
   return (
     <PickerScreen
       field="avatarId"
       title="Avatar"
       intro="Other students see this beside your username, from your next chat on."
-      picker={AvatarChooser}
+      picker={AvatarPickerWithPreview}
     />
   );
 }
@@ -63,15 +84,25 @@ export function TopicsScreen(): ReactNode {
   );
 }
 
+function ExpandedLanguagePicker(props: PickerProps<"languages">): ReactNode {
+  return <LanguagePicker initiallyExpanded {...props} />;
+}
+
 export function LanguagesScreen(): ReactNode {
   return (
     <PickerScreen
       field="languages"
       title="Languages"
       intro="Which are you comfortable chatting in? They’re used only for matching, and no other student sees them."
-      picker={LanguagePicker}
+      picker={ExpandedLanguagePicker}
     />
   );
+}
+
+const genderOptions = genderSchema.options.map((value) => ({ value, label: genderNames[value] }));
+
+function GenderRadioGroup(props: PickerProps<"gender">): ReactNode {
+  return <RadioGroup label="Gender" options={genderOptions} {...props} />;
 }
 
 export function GenderScreen(): ReactNode {
@@ -80,7 +111,7 @@ export function GenderScreen(): ReactNode {
       field="gender"
       title="Gender"
       intro="This is used only for same-gender matching, and no other student sees it. If you prefer not to say, that kind of matching is off for you."
-      picker={GenderPicker}
+      picker={GenderRadioGroup}
     />
   );
 }

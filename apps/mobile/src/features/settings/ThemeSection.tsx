@@ -4,6 +4,7 @@ import { SunIcon } from "phosphor-react-native/src/icons/Sun";
 import type { ReactNode } from "react";
 import { StyleSheet, useWindowDimensions } from "react-native";
 import { Chip } from "@/components/Chip";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Row } from "@/components/Layout";
 import { Section } from "@/components/Section";
 import { chooseTheme, useThemeChoice } from "@/theme/themeChoice";
@@ -16,6 +17,7 @@ const options = [
   { choice: "light", label: "Light", icon: SunIcon },
   { choice: "dark", label: "Dark", icon: MoonIcon },
 ] as const;
+const choices = options.map(({ choice }) => choice);
 
 export function ThemeSection(): ReactNode {
   const chosen = useThemeChoice();
@@ -29,6 +31,7 @@ export function ThemeSection(): ReactNode {
             tile
             role="radio"
             selected={choice === chosen}
+            tabIndex={getRadioTabIndex(choice, choices, chosen)}
             onPress={() => chooseTheme(choice)}
             style={[styles.option, { flexBasis: NARROWEST * fontScale }]}
             {...chip}
@@ -40,5 +43,11 @@ export function ThemeSection(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  option: { flexGrow: 1, flexDirection: "column", gap: space.xs, paddingVertical: space.md },
+  option: {
+    flexGrow: 1,
+    flexDirection: "column",
+    gap: space.xs,
+    paddingVertical: space.md,
+    paddingRight: space.md,
+  },
 });

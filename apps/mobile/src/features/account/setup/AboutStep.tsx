@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
-import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { GenderPicker } from "../GenderPicker";
 import { LanguagePicker } from "../LanguagePicker";
@@ -10,6 +9,7 @@ import { StepIntro } from "../StepIntro";
 import { TopicPicker } from "../TopicPicker";
 import { gapOf } from "./profileDraft";
 import { useSetupDraft } from "./SetupDraft";
+import { SetupScreen } from "./SetupScreen";
 
 export function AboutStep(): ReactNode {
   const { draft, change } = useSetupDraft();
@@ -22,8 +22,8 @@ export function AboutStep(): ReactNode {
   }
 
   return (
-    <Screen
-      title="Step 2 of 3"
+    <SetupScreen
+      step={2}
       back="/setup"
       gap="xl"
       footer={
@@ -48,6 +48,6 @@ export function AboutStep(): ReactNode {
       >
         <TopicPicker value={draft.topics} onChange={(topics) => change({ topics })} />
       </Section>
-    </Screen>
+    </SetupScreen>
   );
 }

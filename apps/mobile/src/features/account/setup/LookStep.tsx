@@ -2,12 +2,12 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { Button } from "@/components/Button";
 import { InlineError } from "@/components/InlineError";
-import { Screen } from "@/components/Screen";
 import { signOut } from "@/features/session/signOut";
 import { useClient } from "@/providers/services";
 import { AvatarChooser } from "../AvatarChooser";
 import { StepIntro } from "../StepIntro";
 import { useSetupDraft } from "./SetupDraft";
+import { SetupScreen } from "./SetupScreen";
 import { UsernamePicker } from "./UsernamePicker";
 
 export function LookStep(): ReactNode {
@@ -21,8 +21,8 @@ export function LookStep(): ReactNode {
   }
 
   return (
-    <Screen
-      title="Step 1 of 3"
+    <SetupScreen
+      step={1}
       back={false}
       actions={<Button label="Sign out" variant="plain" tone="muted" onPress={() => signOut(client)} />}
       footer={
@@ -35,6 +35,6 @@ export function LookStep(): ReactNode {
       <StepIntro title="Pick your look">This is all that other students see of you.</StepIntro>
       <AvatarChooser value={draft.avatarId} onChange={(avatarId) => change({ avatarId })} />
       <UsernamePicker value={draft.username} onChange={(username) => change({ username })} />
-    </Screen>
+    </SetupScreen>
   );
 }

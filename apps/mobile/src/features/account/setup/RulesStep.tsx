@@ -6,7 +6,6 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { InlineError } from "@/components/InlineError";
 import { Column } from "@/components/Layout";
-import { Screen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { useToast } from "@/components/useToast";
 import { useClient } from "@/providers/services";
@@ -16,6 +15,7 @@ import { StepIntro } from "../StepIntro";
 import { WhoCanSeeWhat } from "../WhoCanSeeWhat";
 import { gapOf } from "./profileDraft";
 import { useSetupDraft } from "./SetupDraft";
+import { SetupScreen } from "./SetupScreen";
 import { useFreeUsernames } from "./useFreeUsernames";
 
 export function RulesStep(): ReactNode {
@@ -44,7 +44,7 @@ export function RulesStep(): ReactNode {
   }
 
   return (
-    <Screen title="Step 3 of 3" back="/setup/about" gap="xl">
+    <SetupScreen step={3} back="/setup/about" gap="xl">
       <StepIntro title="Before you come in">
         Here’s how we look after each other, and what happens to what you say.
       </StepIntro>
@@ -59,6 +59,6 @@ export function RulesStep(): ReactNode {
         <InlineError message={create.error && explain(create.error)} />
         <PatientButton label="Agree and join" attempt={create} onPress={join} />
       </Column>
-    </Screen>
+    </SetupScreen>
   );
 }

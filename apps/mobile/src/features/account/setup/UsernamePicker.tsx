@@ -3,6 +3,7 @@ import { ShuffleIcon } from "phosphor-react-native/src/icons/Shuffle";
 import type { ReactNode } from "react";
 import { Button } from "@/components/Button";
 import { Chip } from "@/components/Chip";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { InlineError } from "@/components/InlineError";
 import { Row } from "@/components/Layout";
 import { Section } from "@/components/Section";
@@ -46,6 +47,7 @@ export function UsernamePicker({ value, onChange }: Props): ReactNode {
               role="radio"
               label={name}
               selected={name === value}
+              tabIndex={getRadioTabIndex(name, names, value)}
               onPress={() => onChange(name)}
             />
           ))}

@@ -25,7 +25,8 @@ export function LightSwitch(): ReactNode {
   const [priming, setPriming] = useState(false);
 
   const topicCount = `${topics.length} ${topics.length === 1 ? "topic" : "topics"}`;
-  const settled = helperAvailable ? `Your light is on for ${topicCount}` : "Your light is off";
+  const offSubtitle = primerRead ? "Your light is off" : "Leave a light on for someone";
+  const subtitle = helperAvailable ? `Your light is on for ${topicCount}` : offSubtitle;
   const off = !helperAvailable && !light.isPending;
   const noAlerts = light.data === "no alerts" || lightOffReason === "permission";
 
@@ -40,7 +41,7 @@ export function LightSwitch(): ReactNode {
       <ListGroup>
         <SwitchRow
           title="Available to help"
-          subtitle={light.isPending ? `Switching ${light.variables ? "on" : "off"}…` : settled}
+          subtitle={light.isPending ? `Switching ${light.variables ? "on" : "off"}…` : subtitle}
           leading={<Lantern lit={helperAvailable} />}
           value={helperAvailable}
           aria-busy={light.isPending}

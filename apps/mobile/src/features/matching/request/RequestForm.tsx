@@ -25,8 +25,10 @@ const noteRefusals: RefusalReason[] = ["note_toxic", "note_too_long"];
 export function RequestForm(): ReactNode {
   const online = useOnline();
   const { data: topics, refetch: refetchTopics } = useTopics();
-  const [picked, setPicked] = useState(useLocalSearchParams<{ topic?: string }>().topic);
-  const topicId = topics?.find(({ id }) => id === picked)?.id;
+  const { topic: linkedTopicId } = useLocalSearchParams<{ topic?: string }>();
+  const draftTopicId = useRequestDraft((draft) => draft.topicId);
+  const [selectedTopicId, setSelectedTopicId] = useState(linkedTopicId ?? draftTopicId);
+  const topicId = topics?.find(({ id }) => id === selectedTopicId)?.id;
   const typed = useRequestDraft((draft) => draft.note);
   const note = tidyLine(typed);
   const [tried, setTried] = useState(false);
@@ -44,6 +46,11 @@ export function RequestForm(): ReactNode {
   /** Waiting shows the card for a note that goes through. One that does not must still bring it. */
   function screenHere(): void {
     setCardOpen(screen(note).crisis !== "none");
+  }
+
+  function selectTopic(id: string | undefined): void {
+    setSelectedTopicId(id);
+    useRequestDraft.setState({ topicId: id });
   }
 
   function submit(): void {
@@ -80,9 +87,10 @@ export function RequestForm(): ReactNode {
       }
     >
       <StepIntro title="What’s it about?">We’ll look for someone who has been through it.</StepIntro>
-      <TopicPicker single value={topicId ? [topicId] : []} onChange={([id]) => setPicked(id)} />
+      <TopicPicker single value={topicId ? [topicId] : []} onChange={([id]) => selectTopic(id)} />
       <TextField
         label="Add a note (optional)"
+        placeholder="A few words are plenty"
         hint="Helpers see only the topic and this note."
         error={aboutNote ? refusalText[refusal] : null}
         counter={{ count: lengthOf(note), max: limits.noteLength }}

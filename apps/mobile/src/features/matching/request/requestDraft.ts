@@ -1,10 +1,14 @@
 import { create } from "zustand";
 import { useSession } from "@/features/session/session";
 
-/** An unsent note outlives its screen, in memory only. */
-export const useRequestDraft = create(() => ({ note: "" }));
+type RequestDraft = { topicId: string | undefined; note: string };
 
-useSession.subscribe(({ uid, activity }, before) => {
-  const asked = activity?.request && activity.request.id !== before.activity?.request?.id;
-  if (asked || uid !== before.uid) useRequestDraft.setState({ note: "" });
+const emptyDraft: RequestDraft = { topicId: undefined, note: "" };
+
+/** An unsent request persists after its screen unmounts, in memory only. */
+export const useRequestDraft = create(() => emptyDraft);
+
+useSession.subscribe(({ uid, activity }, previous) => {
+  const hasNewRequest = activity?.request && activity.request.id !== previous.activity?.request?.id;
+  if (hasNewRequest || uid !== previous.uid) useRequestDraft.setState(emptyDraft);
 });

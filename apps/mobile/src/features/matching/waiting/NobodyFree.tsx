@@ -27,7 +27,7 @@ export function NobodyFree({ request }: { request: RequestView }): ReactNode {
   const problem = ask.error ? explain(ask.error) : ask.data?.refusal && refusalText[ask.data.refusal];
 
   return (
-    <Screen title="Finding a peer" footer={<EmergencyStrip />}>
+    <Screen title="Your request" footer={<EmergencyStrip />}>
       {crisis !== "none" && <SafetyCard />}
       <Centerpiece
         picture={<Lantern size={size} lit={false} />}

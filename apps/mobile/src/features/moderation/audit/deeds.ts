@@ -18,7 +18,7 @@ export const deeds: Record<AuditEntry["action"], { did: string; icon: Glyph; ton
   dismiss: { did: "dismissed an item about", icon: CheckIcon, tone: "muted" },
   warn: { did: "warned", icon: WarningIcon, tone: "lamp" },
   suspend: { did: "suspended", icon: ProhibitIcon, tone: "alarm" },
-  share: { did: "marked shared the report on", icon: GraduationCapIcon, tone: "action" },
+  share: { did: "marked as shared a report about", icon: GraduationCapIcon, tone: "action" },
   care: { did: "sent crisis resources to", icon: HandHeartIcon, tone: "live" },
   close_chat: { did: "closed the live chat of", icon: ChatSlashIcon, tone: "alarm" },
   reinstate: { did: "reinstated", icon: ArrowCounterClockwiseIcon, tone: "live" },

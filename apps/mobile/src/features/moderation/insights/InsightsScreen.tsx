@@ -5,7 +5,7 @@ import { CaretLeftIcon } from "phosphor-react-native/src/icons/CaretLeft";
 import { CaretRightIcon } from "phosphor-react-native/src/icons/CaretRight";
 import { ChartBarIcon } from "phosphor-react-native/src/icons/ChartBar";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { Card } from "@/components/Card";
 import { IconAction } from "@/components/IconAction";
 import { Row } from "@/components/Layout";
@@ -13,6 +13,7 @@ import { Section } from "@/components/Section";
 import { StatusView } from "@/components/StatusView";
 import { Text } from "@/components/Text";
 import { useClient } from "@/providers/services";
+import { sizes } from "@/theme/tokens";
 import { NotLoaded } from "../NotLoaded";
 import { SectionScreen } from "../SectionScreen";
 import { RequestsChart } from "./RequestsChart";
@@ -29,6 +30,7 @@ export function InsightsScreen(): ReactNode {
 
 function Weeks(): ReactNode {
   const client = useClient();
+  const { fontScale } = useWindowDimensions();
   const [weeksBack, setWeeksBack] = useState(1);
   const insights = useQuery({
     queryKey: ["insights"],
@@ -80,7 +82,7 @@ function Weeks(): ReactNode {
             role="group"
             aria-label={`${label}: ${value ?? "hidden"}`}
             gap="xs"
-            style={styles.figure}
+            style={{ flexGrow: 1, flexBasis: sizes.tile * fontScale }}
           >
             <Text variant="caption" color="muted">
               {label}
@@ -108,6 +110,5 @@ function Weeks(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: 130 },
   chart: { flexGrow: 1, flexBasis: 280 },
 });

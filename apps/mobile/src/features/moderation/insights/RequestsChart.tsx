@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { themedStyles } from "@/theme/themedStyles";
-import { radius, space } from "@/theme/tokens";
+import { maxChartFontScale, radius, space } from "@/theme/tokens";
 import { weekStart } from "./weekWords";
 
 export function RequestsChart({ weeks, shown }: { weeks: WeekInsight[]; shown: WeekInsight }): ReactNode {
@@ -26,11 +26,18 @@ export function RequestsChart({ weeks, shown }: { weeks: WeekInsight[]; shown: W
           return (
             <Column key={week.startsAt} gap="xs" grow>
               <View style={{ flexGrow: most - height }} />
-              <Text variant="tiny" color={color} center strong tabular>
+              <Text
+                variant="tiny"
+                color={color}
+                maxFontSizeMultiplier={maxChartFontScale}
+                center
+                strong
+                tabular
+              >
                 {week.requests ?? `<${limits.smallestCount}`}
               </Text>
               <View style={[styles.bar, week === shown && styles.shown, { flexGrow: height }]} />
-              <Text variant="tiny" color={color} center>
+              <Text variant="tiny" color={color} maxFontSizeMultiplier={maxChartFontScale} center>
                 {weekStart(week, "MMM\nD")}
               </Text>
             </Column>

@@ -13,8 +13,8 @@ export function weekSpan(week: WeekInsight): string {
   return `${weekStart(week)} – ${dayjs.utc(week.startsAt).add(6, "day").format("MMM D")}`;
 }
 
-function waitOf(seconds: number): string {
-  return seconds < 120 ? `${seconds} s` : `${(seconds / 60).toFixed(1)} min`;
+function formatWait(seconds: number): string {
+  return seconds < 60 ? `${seconds} sec` : `${(seconds / 60).toFixed(1)} min`;
 }
 
 /** A week's four figures. Null is hidden. */
@@ -23,7 +23,7 @@ export function figuresOf(week: WeekInsight): { label: string; value: string | n
   return [
     { label: "Requests", value: requests?.toLocaleString("en-US") ?? null },
     { label: "Matched", value: matched && `${matched.percent}%${matched.exact ? "" : "+"}` },
-    { label: "Average wait", value: wait === null ? null : waitOf(wait) },
+    { label: "Average wait", value: wait === null ? null : formatWait(wait) },
     { label: "Helping minutes", value: helpingMinutes?.toLocaleString("en-US") ?? null },
   ];
 }

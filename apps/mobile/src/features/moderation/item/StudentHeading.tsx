@@ -6,7 +6,6 @@ import type { ReactNode } from "react";
 import { Avatar } from "@/components/Avatar";
 import { Badge } from "@/components/Badge";
 import { Button } from "@/components/Button";
-import { IconAction } from "@/components/IconAction";
 import { Column, Row } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { useWide } from "@/lib/useWide";
@@ -35,7 +34,7 @@ export function StudentHeading({ item, userId, now, onSwitch }: Props): ReactNod
 
   const part = peer ? `${person.side === "helper" ? "Helper" : "Seeker"} in this chat` : "Asked for a chat";
   return (
-    <Row gap="md">
+    <Row gap="md" wrap>
       <Avatar id={person.avatarId} size={sizes.control} />
       <Column gap="none" align="flex-start" grow>
         <Row wrap style={{ maxWidth: "100%", rowGap: 0 }}>
@@ -51,22 +50,16 @@ export function StudentHeading({ item, userId, now, onSwitch }: Props): ReactNod
           <Button label="Load their record again" variant="plain" onPress={standings.refetch} />
         )}
       </Column>
-      {peer &&
-        (wide ? (
-          <Button
-            label={`Review ${peer.username}`}
-            icon={ArrowsLeftRightIcon}
-            variant="plain"
-            onPress={() => onSwitch(peer.userId)}
-          />
-        ) : (
-          <IconAction
-            label={`Review ${peer.username}`}
-            icon={ArrowsLeftRightIcon}
-            variant="second"
-            onPress={() => onSwitch(peer.userId)}
-          />
-        ))}
+      {peer && (
+        <Button
+          label={`Review ${peer.username}`}
+          icon={ArrowsLeftRightIcon}
+          variant={wide ? "plain" : "second"}
+          compact
+          style={!wide && { width: "100%" }}
+          onPress={() => onSwitch(peer.userId)}
+        />
+      )}
     </Row>
   );
 }

@@ -3,6 +3,7 @@ import { limits, MINUTE_MS } from "@porchlight/domain/limits";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { Chip } from "@/components/Chip";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Row } from "@/components/Layout";
 import { useMe } from "@/features/session/session";
 import { useClient } from "@/providers/services";
@@ -32,6 +33,7 @@ export function QueueFilters({ filter, onChange, listedIds }: Props): ReactNode 
     ["flags", "Flags"],
     ["closed", "Closed"],
   ] as const;
+  const filterValues = filters.map(([value]) => value);
   return (
     <Row role="radiogroup" aria-label="Show" gap="xs" wrap>
       {filters.map(([value, label]) => (
@@ -40,6 +42,7 @@ export function QueueFilters({ filter, onChange, listedIds }: Props): ReactNode 
           role="radio"
           label={label}
           selected={value === filter}
+          tabIndex={getRadioTabIndex(value, filterValues, filter)}
           onPress={() => onChange(value)}
           style={{ flexGrow: 1, justifyContent: "center", paddingHorizontal: space.sm }}
         />

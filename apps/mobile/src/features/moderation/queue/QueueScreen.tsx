@@ -6,6 +6,7 @@ import { type ComponentProps, type ReactNode, useState } from "react";
 import { ScrollView } from "react-native";
 import { Button } from "@/components/Button";
 import type { Card } from "@/components/Card";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Lantern } from "@/components/Lantern";
 import { Column, Row } from "@/components/Layout";
 import { StatusView } from "@/components/StatusView";
@@ -53,12 +54,11 @@ export function QueueScreen(): ReactNode {
   function behaviorOf(id: string): ComponentProps<typeof Card> {
     if (!wide) return { onPress: () => router.push({ pathname: "/moderation/item/[id]", params: { id } }) };
     const selected = id === shownId;
-    const tabStop = ids.find((each) => each === shownId) ?? ids[0];
     return {
       role: "radio",
       "aria-checked": selected,
       selected,
-      tabIndex: id === tabStop ? 0 : -1,
+      tabIndex: getRadioTabIndex(id, ids, shownId),
       onPress: () => setShownId(id),
     };
   }

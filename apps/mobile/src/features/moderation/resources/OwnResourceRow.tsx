@@ -5,14 +5,12 @@ import { PencilSimpleIcon } from "phosphor-react-native/src/icons/PencilSimple";
 import { PushPinIcon } from "phosphor-react-native/src/icons/PushPin";
 import { TrashIcon } from "phosphor-react-native/src/icons/Trash";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { IconAction } from "@/components/IconAction";
-import { Row } from "@/components/Layout";
-import { ListRow } from "@/components/ListRow";
 import { useToast } from "@/components/useToast";
+import { formatHours } from "@/features/resources/formatHours";
 import { kindLooks } from "@/features/resources/kindLooks";
-import { space } from "@/theme/tokens";
+import { ActionListRow } from "../ActionListRow";
 import { dotted } from "../wording";
 import { useResourceChange } from "./useResourceChange";
 
@@ -28,30 +26,31 @@ export function OwnResourceRow({ resource, onEdit }: { resource: Resource; onEdi
   });
 
   return (
-    <Row gap="none" justify="flex-end" wrap>
-      <ListRow
+    <>
+      <ActionListRow
         icon={icon}
         tone={tone}
         title={name}
-        subtitle={`${dotted(label, pinned && "Pinned", hours)}\n${dotted(phone, text && `Text ${text}`, url?.replace(/^https:\/\/|\/$/g, ""))}`}
-        style={styles.words}
+        subtitle={`${dotted(label, pinned && "Pinned", hours && formatHours(hours))}\n${dotted(phone, text && `Text ${text}`, url?.replace(/^https:\/\/|\/$/g, ""))}`}
+        actions={
+          <>
+            <IconAction
+              icon={PushPinIcon}
+              label={`${pinned ? "Unpin" : "Pin"} ${name}`}
+              color={pinned ? "action" : "muted"}
+              weight={pinned ? "fill" : "regular"}
+              onPress={() => pin.mutate(!pinned, { onError: (error) => toast(explain(error), "error") })}
+            />
+            <IconAction icon={PencilSimpleIcon} label={`Edit ${name}`} color="muted" onPress={onEdit} />
+            <IconAction
+              icon={TrashIcon}
+              label={`Remove ${name}`}
+              color="muted"
+              onPress={() => setRemoving(true)}
+            />
+          </>
+        }
       />
-      <Row gap="none" style={styles.actions}>
-        <IconAction
-          icon={PushPinIcon}
-          label={`${pinned ? "Unpin" : "Pin"} ${name}`}
-          color={pinned ? "action" : "muted"}
-          weight={pinned ? "fill" : "regular"}
-          onPress={() => pin.mutate(!pinned, { onError: (error) => toast(explain(error), "error") })}
-        />
-        <IconAction icon={PencilSimpleIcon} label={`Edit ${name}`} color="muted" onPress={onEdit} />
-        <IconAction
-          icon={TrashIcon}
-          label={`Remove ${name}`}
-          color="muted"
-          onPress={() => setRemoving(true)}
-        />
-      </Row>
       <ConfirmSheet
         open={removing}
         title={`Remove ${name}?`}
@@ -63,12 +62,6 @@ export function OwnResourceRow({ resource, onEdit }: { resource: Resource; onEdi
         onConfirm={remove.mutate}
         onClose={() => setRemoving(false)}
       />
-    </Row>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  // On a phone the actions drop to a line of their own.
-  words: { flexGrow: 1, flexBasis: 260 },
-  actions: { paddingHorizontal: space.sm, paddingVertical: space.xs },
-});

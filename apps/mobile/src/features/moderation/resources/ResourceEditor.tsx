@@ -6,16 +6,20 @@ import { type ResourceForm, resourceFormSchema } from "@porchlight/domain/resour
 import { lengthOf, tidyLine } from "@porchlight/domain/text";
 import { randomUUID } from "expo-crypto";
 import { type ComponentProps, type ReactNode, useState } from "react";
+import { useWindowDimensions } from "react-native";
 import { Button } from "@/components/Button";
 import { Checkbox } from "@/components/Checkbox";
 import { Chip } from "@/components/Chip";
 import { ConfirmSheet } from "@/components/ConfirmSheet";
+import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { InlineError } from "@/components/InlineError";
-import { Row } from "@/components/Layout";
+import { Column, Row } from "@/components/Layout";
 import { Sheet } from "@/components/Sheet";
+import { Text } from "@/components/Text";
 import { TextField } from "@/components/TextField";
 import { useToast } from "@/components/useToast";
 import { kindLooks } from "@/features/resources/kindLooks";
+import { sizes } from "@/theme/tokens";
 import { useResourceChange } from "./useResourceChange";
 
 const labels = {
@@ -51,6 +55,7 @@ export function ResourceEditor({
 }): ReactNode {
   const toast = useToast();
   const [id] = useState(() => resource?.id ?? randomUUID());
+  const { fontScale } = useWindowDimensions();
   const [form, setForm] = useState(formOf(resource));
   const [tried, setTried] = useState(false);
   const [leaving, setLeaving] = useState(false);
@@ -94,21 +99,29 @@ export function ResourceEditor({
       }
     >
       <TextField {...field("name")} autoCapitalize="words" />
-      <Row role="radiogroup" aria-label="Kind" wrap>
-        {resourceKindSchema.options.map((kind) => (
-          <Chip
-            key={kind}
-            role="radio"
-            tile
-            icon={kindLooks[kind].icon}
-            style={{ flexGrow: 1, flexBasis: "40%" }}
-            label={kindLooks[kind].label}
-            selected={kind === form.kind}
-            onPress={() => setForm({ ...form, kind })}
-          />
-        ))}
-      </Row>
-      <TextField {...field("phone")} inputMode="tel" />
+      <Column gap="sm">
+        <Text variant="label">Kind</Text>
+        <Row role="radiogroup" aria-label="Kind" wrap>
+          {resourceKindSchema.options.map((kind) => (
+            <Chip
+              key={kind}
+              role="radio"
+              tile
+              icon={kindLooks[kind].icon}
+              style={{ flexGrow: 1, flexBasis: sizes.tile * fontScale, minWidth: "40%" }}
+              label={kindLooks[kind].label}
+              selected={kind === form.kind}
+              tabIndex={getRadioTabIndex(kind, resourceKindSchema.options, form.kind)}
+              onPress={() => setForm({ ...form, kind })}
+            />
+          ))}
+        </Row>
+      </Column>
+      <TextField
+        {...field("phone")}
+        hint="One phone number, text number or website is enough."
+        inputMode="tel"
+      />
       <TextField
         {...field("text")}
         hint="With the word to send, if it has one: HOME to 741741."

@@ -1,6 +1,7 @@
 import { call } from "@porchlight/client/call";
 import type { StudentsPage } from "@porchlight/domain/calls/moderation";
 import type { Standing } from "@porchlight/domain/moderation";
+import { explain } from "@porchlight/domain/refusal";
 import { useInfiniteQuery } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
 import { CheckCircleIcon } from "phosphor-react-native/src/icons/CheckCircle";
@@ -11,10 +12,10 @@ import { InlineError } from "@/components/InlineError";
 import { ListGroup } from "@/components/ListGroup";
 import { ListRow } from "@/components/ListRow";
 import { useClient } from "@/providers/services";
+import { ActionListRow } from "../ActionListRow";
 import { NotLoaded } from "../NotLoaded";
 import { useNow } from "../useNow";
 import { recordOf } from "../wording";
-import { explain } from "@porchlight/domain/refusal";
 
 type Props = { suspended: boolean; onReinstate?: (student: Standing) => void };
 
@@ -47,12 +48,12 @@ export function StudentList({ suspended, onReinstate }: Props): ReactNode {
         {students.map((student) => {
           const name = student.username ?? "Deleted account";
           return (
-            <ListRow
+            <ActionListRow
               key={student.userId}
               leading={<Avatar id={student.avatarId ?? "cloud"} />}
               title={name}
               subtitle={recordOf(student, now)}
-              trailing={
+              actions={
                 onReinstate && (
                   <Button
                     label="Reinstate"
