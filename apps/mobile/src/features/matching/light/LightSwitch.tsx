@@ -25,7 +25,7 @@ export function LightSwitch(): ReactNode {
   const [priming, setPriming] = useState(false);
 
   const topicCount = `${topics.length} ${topics.length === 1 ? "topic" : "topics"}`;
-  const offSubtitle = primerRead ? "Your light is off" : "Leave a light on for someone";
+  const offSubtitle = primerRead ? "Your light is off" : "Be there for another student";
   const subtitle = helperAvailable ? `Your light is on for ${topicCount}` : offSubtitle;
   const off = !helperAvailable && !light.isPending;
   const noAlerts = light.data === "no alerts" || lightOffReason === "permission";
