@@ -29,7 +29,11 @@ export default {
     transform: {
       [String.raw`\.m?[jt]sx?$`]: [
         "babel-jest",
-        { presets: ["babel-preset-expo"], caller: { name: "metro", bundler: "jest", platform } },
+        {
+          presets: ["babel-preset-expo"],
+          // app.json enables the React Compiler, so tests run the memoized code that ships.
+          caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true },
+        },
       ],
     },
     transformIgnorePatterns: [`/node_modules/(?!${uncompiled.join("|")})`, "/@react-native/babel-preset/"],

@@ -4,9 +4,26 @@ import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createDevicePush } from "./devicePush";
 
-jest.mock("expo", () => ({ ...jest.requireActual("expo"), isRunningInExpoGo: () => false }));
 jest.mock("expo-haptics");
-jest.mock("expo-notifications");
+// An automock would load the package, and jest-expo has no mock of its Android channel module.
+jest.mock("expo-notifications", () => ({
+  AndroidImportance: { NONE: 2, HIGH: 6 },
+  addNotificationReceivedListener: jest.fn(),
+  addNotificationResponseReceivedListener: jest.fn(),
+  addPushTokenListener: jest.fn(),
+  clearLastNotificationResponse: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  dismissNotificationAsync: jest.fn(),
+  getDevicePushTokenAsync: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getNotificationChannelAsync: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  getPresentedNotificationsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
+}));
 
 const system = jest.mocked(Notifications);
 const android = Platform.OS === "android";
