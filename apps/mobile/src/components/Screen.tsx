@@ -1,10 +1,13 @@
-import type { Href } from "expo-router";
+import { type Href, useIsFocused } from "expo-router";
 import { BottomTabBarHeightContext } from "expo-router/js-tabs";
 import { type ReactNode, use, useState } from "react";
 import { Platform, type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/goBack";
+import { ScreenFocusContext } from "@/lib/useAnnouncement";
+import { useHardwareBack } from "@/lib/useHardwareBack";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { usePageTitle } from "@/lib/usePageTitle";
 import { useScreenFocus } from "@/lib/useScreenFocus";
 import { themedStyles } from "@/theme/themedStyles";
@@ -24,7 +27,7 @@ type Props = {
   headerContent?: ReactNode;
   /** At the header's far end. */
   actions?: ReactNode;
-  /** Stays near the thumb, above the keyboard. */
+  /** Stays near the thumb and above the keyboard, if the window has room. */
   footer?: ReactNode;
   /** False for a body that scrolls by itself, such as a list; it then gets no padding. */
   scroll?: boolean;
@@ -50,7 +53,9 @@ export function Screen({
 }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const aboveTabs = use(BottomTabBarHeightContext) !== undefined;
+  const isFooterSticky = !useIsCompactHeight() || !scroll;
   const [footerHeight, setFooterHeight] = useState(0);
   const [windowHeight, setWindowHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
@@ -61,8 +66,9 @@ export function Screen({
   const column = !wide && styles.column;
   const onBack =
     back === false || header !== "bar" ? undefined : typeof back === "function" ? back : () => goBack(back);
+  useHardwareBack(onBack);
 
-  return (
+  const page = (
     <View
       role="main"
       ref={screenRef}
@@ -92,7 +98,7 @@ export function Screen({
         <KeyboardAwareScrollView
           // In a browser, a page with no controls could not otherwise be scrolled from the keyboard.
           tabIndex={Platform.OS === "web" ? 0 : undefined}
-          bottomOffset={footerHeight + space.xxxl}
+          bottomOffset={(isFooterSticky ? footerHeight : 0) + space.xxxl}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           onLayout={(event) => setWindowHeight(event.nativeEvent.layout.height)}
@@ -103,11 +109,12 @@ export function Screen({
           <Column gap={gap} style={[styles.body, header === "large" && styles.underLargeTitle, column]}>
             {children}
           </Column>
+          {!isFooterSticky && footer && <Column style={[styles.footer, column]}>{footer}</Column>}
         </KeyboardAwareScrollView>
       ) : (
         <View style={[styles.fill, column]}>{children}</View>
       )}
-      {footer && (
+      {isFooterSticky && footer && (
         <KeyboardStickyView offset={{ opened: bottom }}>
           {contentHeight > windowHeight + 1 && <Divider />}
           <Column
@@ -120,6 +127,7 @@ export function Screen({
       )}
     </View>
   );
+  return <ScreenFocusContext value={isFocused}>{page}</ScreenFocusContext>;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

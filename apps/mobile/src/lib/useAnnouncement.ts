@@ -1,9 +1,17 @@
-import { useEffect } from "react";
-import { AccessibilityInfo } from "react-native";
+import { createContext, use, useEffect, useEffectEvent } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
 
-/** Has a phone's screen reader say the text when it changes. Browsers need an alert or status role instead. */
+/** False inside a screen that another one covers. The router's hook throws in a toast, which has no navigator. */
+export const ScreenFocusContext = createContext(true);
+
+/** Announces `text` to a phone's screen reader when it changes. Browsers need an alert or status role instead. */
 export function useAnnouncement(text: string | null | undefined): void {
+  const isFocused = use(ScreenFocusContext);
+  const announceText = useEffectEvent((announcement: string) => {
+    // Without `queue`, VoiceOver cuts off the previous announcement, such as a chat message.
+    if (isFocused) AccessibilityInfo.announceForAccessibilityWithOptions(announcement, { queue: true });
+  });
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text && Platform.OS !== "web") announceText(text);
   }, [text]);
 }

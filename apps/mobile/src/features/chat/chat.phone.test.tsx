@@ -151,7 +151,10 @@ test("a helper sends a suggested reply, and hears the answer read out", async ()
   expect(screen.getByText(/Delivered/)).toBeOnTheScreen();
 
   await receive({ body: "thank you" });
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("QuietOtter: thank you");
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    "QuietOtter: thank you",
+    { queue: true },
+  );
 });
 
 test("neither the countdown nor typing draws the list again", async () => {

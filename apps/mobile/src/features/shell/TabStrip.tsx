@@ -4,7 +4,7 @@ import { HouseIcon } from "phosphor-react-native/src/icons/House";
 import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
 import { UserCircleIcon } from "phosphor-react-native/src/icons/UserCircle";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { type AccessibilityProps, Platform, View } from "react-native";
 import { Icon } from "@/components/Icon";
 import { Text } from "@/components/Text";
 import { Touchable } from "@/components/Touchable";
@@ -20,6 +20,12 @@ export const tabs = [
 
 type Props = BottomTabBarProps & { items?: readonly (typeof tabs)[number][] };
 
+/** iOS maps the "tab" role to no trait, so VoiceOver would read a tab as plain text. */
+function getTabAccessibilityProps(label: string, index: number, tabCount: number): AccessibilityProps {
+  if (Platform.OS !== "ios") return { role: "tab" };
+  return { role: "button", "aria-label": `${label}, tab, ${index + 1} of ${tabCount}` };
+}
+
 export function TabStrip({ state, navigation, insets, items = tabs }: Props): ReactNode {
   const styles = useStyles();
 
@@ -33,13 +39,13 @@ export function TabStrip({ state, navigation, insets, items = tabs }: Props): Re
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {items.map(({ name, label, icon }) => {
+        {items.map(({ name, label, icon }, index) => {
           const selected = state.routes[state.index]?.name === name;
           const color = selected ? "action" : "muted";
           return (
             <Touchable
               key={name}
-              role="tab"
+              {...getTabAccessibilityProps(label, index, items.length)}
               aria-selected={selected}
               onPress={() => open(name)}
               style={styles.tab}

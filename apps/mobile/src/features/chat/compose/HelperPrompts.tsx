@@ -45,7 +45,8 @@ export function HelperPrompts({ topicId, disabled, onPick }: Props): ReactNode {
   const { data: prompts = [] } = usePrompts();
   const [turn, setTurn] = useState(0);
   const [used, setUsed] = useState<string[]>([]);
-  const room = useWindowDimensions().height - useKeyboardState((keyboard) => keyboard.height);
+  const { height, fontScale } = useWindowDimensions();
+  const availableHeight = height - useKeyboardState((keyboard) => keyboard.height);
 
   const ideas = promptsFor(prompts, "facilitator", topicId);
   const idea = ideas[turn % ideas.length];
@@ -54,7 +55,7 @@ export function HelperPrompts({ topicId, disabled, onPick }: Props): ReactNode {
   );
   return (
     <>
-      {idea && room >= ROOM_FOR_STRIP && (
+      {idea && availableHeight >= ROOM_FOR_STRIP * fontScale && (
         <Row role="group" aria-label="Conversation idea" gap="md" style={styles.strip}>
           <Icon icon={LightbulbIcon} color="lamp" />
           <Column grow gap="xxs" aria-live="polite" style={styles.idea}>

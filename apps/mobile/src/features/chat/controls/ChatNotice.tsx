@@ -5,11 +5,12 @@ import { TimerIcon } from "phosphor-react-native/src/icons/Timer";
 import { WifiSlashIcon } from "phosphor-react-native/src/icons/WifiSlash";
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import { type ReactNode, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { IconAction } from "@/components/IconAction";
 import { useClockKnown, useHasPassed } from "@/lib/useCountdown";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { space } from "@/theme/tokens";
 import { Announcer } from "../Announcer";
 import { messenger, useChatState } from "../messenger";
@@ -31,6 +32,7 @@ function useIsWithin(ms: number, endsAt: number): boolean {
 
 /** The one thing about the chat that most needs saying, above the messages. */
 export function ChatNotice({ chat, extend, onEnd, onFindSomeoneElse }: Props): ReactNode {
+  const isCompactHeight = useIsCompactHeight();
   const connected = useConnected();
   const peerGone = useChatState((state) => state.peerGone);
   const linesFailed = useChatState((state) => state.linesFailed);
@@ -119,8 +121,12 @@ export function ChatNotice({ chat, extend, onEnd, onFindSomeoneElse }: Props): R
   const notice = pick();
   const milestone = lastMinute ? "1 minute to go" : endingSoon ? "2 minutes to go" : "5 minutes to go";
   return (
-    <View style={notice ? styles.area : undefined}>
-      {notice}
+    <View style={notice ? [styles.area, isCompactHeight && styles.compact] : undefined}>
+      {isCompactHeight && notice ? (
+        <ScrollView keyboardShouldPersistTaps="handled">{notice}</ScrollView>
+      ) : (
+        notice
+      )}
       <Announcer text={lastFive ? milestone : null} />
     </View>
   );
@@ -128,5 +134,7 @@ export function ChatNotice({ chat, extend, onEnd, onFindSomeoneElse }: Props): R
 
 const styles = StyleSheet.create({
   area: { paddingHorizontal: space.md, paddingTop: space.md, paddingBottom: space.xs },
+  // A taller notice would push the message field under the keyboard.
+  compact: { maxHeight: "30%" },
   dismiss: { margin: -space.md, marginLeft: 0 },
 });
