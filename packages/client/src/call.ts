@@ -6,6 +6,13 @@ import type { Client } from "./client";
 
 const sendCallNames: Record<SendCallName, true> = { sendMessage: true, probeCheck: true, screenLists: true };
 
+/** Ignores a `serverNow` that is only as old as the round trip: a suspended phone reads its response late. */
+function syncClock({ clock }: Client, serverNow: number, roundTripMs: number): void {
+  const sampleAgeMs = clock.now() - serverNow;
+  const isClockConsistent = clock.isSet() && sampleAgeMs >= 0 && sampleAgeMs <= roundTripMs;
+  if (!isClockConsistent) clock.set(serverNow);
+}
+
 /** Calls the server. It throws a `Refusal` for a permanent "no"; any other error is worth a retry. */
 export async function call<Name extends CallName>(
   client: Client,
@@ -18,8 +25,9 @@ export async function call<Name extends CallName>(
     timeout: seconds * SECOND_MS,
   });
   try {
+    const sentAt = Date.now();
     const { data } = await invoke({ name, input });
-    client.clock.set(data.now);
+    syncClock(client, data.now, Date.now() - sentAt);
     return data.result;
   } catch (error) {
     const details =

@@ -9,6 +9,7 @@ import { clearPersonal } from "@/lib/storage";
 import { queryClient } from "@/providers/queryClient";
 import { type Services, useServices } from "@/providers/services";
 import { followAccount } from "./followAccount";
+import { reconnectOnResume } from "./reconnectOnResume";
 import { useSession } from "./session";
 
 function followSignIn(services: Services): () => void {
@@ -42,6 +43,7 @@ export function SessionKeeper(): null {
 
   useEffect(() => followSignIn(services), [services]);
   useEffect(() => onlineManager.subscribe((online) => online && void reconnectListeners(client)), [client]);
+  useEffect(() => reconnectOnResume(client), [client]);
 
   // As queries, these are retried and run again on reconnecting or returning to the app.
   useQuery({

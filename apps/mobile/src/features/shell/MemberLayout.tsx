@@ -6,6 +6,7 @@ import { LeaseKeeper } from "@/features/matching/light/LeaseKeeper";
 import { EmergencyAlerts } from "@/features/moderation/EmergencyAlerts";
 import { NoticeSheets } from "@/features/notices/NoticeSheets";
 import { Gate } from "./Gate";
+import { ScreenWakeLock } from "./ScreenWakeLock";
 
 /** Every route that needs a profile. App-wide effects and sheets that need one go beside the stack. */
 export function MemberLayout(): ReactNode {
@@ -15,6 +16,7 @@ export function MemberLayout(): ReactNode {
       <ActivityGuide />
       <ContentKeeper />
       <LeaseKeeper />
+      <ScreenWakeLock />
       <NoticeSheets />
       <EmergencyAlerts />
     </Gate>
