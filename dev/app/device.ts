@@ -1,13 +1,11 @@
 import type { DevicePush, PushPermission } from "@porchlight/domain/push";
 import { buzz } from "@porchlight/mobile/entry/push/buzz";
-import Constants from "expo-constants";
 import { addressesFrom } from "../addresses";
 
 export { persistence } from "@porchlight/mobile/entry/persistence";
 
-const metro = new URL(`http://${Constants.expoConfig?.hostUri}`);
-
-export const addresses = addressesFrom(Number(metro.port), metro.hostname);
+// @expo/metro-runtime sets `location` to the bundle's server. `expoConfig.hostUri` would need expo-dev-client.
+export const addresses = addressesFrom(Number(location.port), location.hostname);
 
 export const ownAlerts: Pick<DevicePush, "announce" | "onTap"> = {
   announce() {
