@@ -5,6 +5,11 @@ import { notifyScreenMounted } from "@/lib/firstScreen";
 import { StartingScreen } from "./StartingScreen";
 import { rememberWantedLink, takeWantedLink } from "./wantedLink";
 
+async function takeRedirectHref(phase: Phase): Promise<Href> {
+  if (phase === "member") return (await takeWantedLink()) as Href;
+  return phase === "guest" ? "/welcome" : "/setup";
+}
+
 /** Shows its routes in one phase of the session, and sends everyone else where they belong. */
 export function Gate({ admits, children }: { admits: Phase; children: ReactNode }): ReactNode {
   const phase = useSession((session) => session.phase);
@@ -12,16 +17,20 @@ export function Gate({ admits, children }: { admits: Phase; children: ReactNode 
   const focused = useIsFocused();
   const wasInside = useRef(false);
 
-  const sendOn = useEffectEvent(async () => {
-    if (phase === "member") return router.replace((await takeWantedLink()) as Href);
+  const redirectToPhase = useEffectEvent(async () => {
     // Someone who signs out was not on their way to the screen that they leave.
-    if (admits === "member" && !wasInside.current && pathname !== "/") void rememberWantedLink(pathname);
-    router.replace(phase === "guest" ? "/welcome" : "/setup");
+    const isEntering = !wasInside.current;
+    if (isEntering && admits === "member" && pathname !== "/") void rememberWantedLink(pathname);
+    const href = await takeRedirectHref(phase);
+    // A deep link can push this layout over the admitted one, which `replace` would mount a second time.
+    // The router stores that push after this effect, so `canGoBack` has to follow the await.
+    if (isEntering && router.canGoBack()) router.back();
+    else router.replace(href);
   });
 
   useEffect(() => {
     if (phase === admits) wasInside.current = true;
-    else if (phase !== "loading" && focused) void sendOn();
+    else if (phase !== "loading" && focused) void redirectToPhase();
   }, [admits, focused, phase]);
 
   useEffect(() => {
