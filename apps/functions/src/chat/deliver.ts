@@ -52,6 +52,8 @@ async function deliver(change: Change, outgoing: Outgoing): Promise<Screened> {
   const [sender, stored] = await change.guess(store.senders(chatId).doc(uid), store.messages(chatId).doc(id));
   if (!sender) return { refusal: "chat_over", crisis: "none" };
   if (stored && stored.senderId !== sender.seat) return { refusal: "invalid", crisis: "none" };
+  // A release or a timed-out call may have stored this after the sender's next message was held.
+  if (stored && outgoing.heldAt && outgoing.heldAt < stored.createdAt) stored.createdAt = outgoing.heldAt;
   if (stored && stored.delivery !== "unchecked") return answerFor(stored);
 
   // Text released in an outage has reached the peer, so that text is what gets checked, however late.

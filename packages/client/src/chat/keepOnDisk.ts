@@ -1,5 +1,6 @@
 import { z } from "zod";
 import { shallow } from "zustand/vanilla/shallow";
+import { effectOn } from "./currentChat";
 import type { ChatDevice } from "./device";
 import { type ChatState, type Outgoing, outgoingSchema, type QueuedCall, queuedCallSchema } from "./state";
 
@@ -16,10 +17,17 @@ export function worthKeeping(
   draft: Draft | null,
   inChat: (id: string) => boolean,
 ): Kept {
+  const pendingCalls = calls.filter(({ done }) => !done);
+  // Otherwise End would overtake a held message after a restart, and the server would refuse the message.
+  const precedesEnd = ({ stage, chatId }: Outgoing): boolean =>
+    stage === "held" && effectOn(chatId, pendingCalls).leftAt !== undefined;
   return {
-    calls: calls.filter(({ done }) => !done),
+    calls: pendingCalls,
     outgoing: outgoing.filter(
-      ({ stage, chatId }) => stage === "queued" || (stage !== "accepted" && inChat(chatId)),
+      (message) =>
+        message.stage === "queued" ||
+        precedesEnd(message) ||
+        (message.stage !== "accepted" && inChat(message.chatId)),
     ),
     draft: draft?.text && inChat(draft.chatId) ? draft : null,
   };
