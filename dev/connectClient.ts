@@ -1,7 +1,7 @@
-import { type Client, createClient } from "@porchlight/client/client";
+import { type Client, createClient, createFirestore } from "@porchlight/client/client";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth, inMemoryPersistence, type Persistence } from "firebase/auth";
-import { connectFirestoreEmulator, getFirestore } from "firebase/firestore";
+import { connectFirestoreEmulator } from "firebase/firestore";
 import * as lite from "firebase/firestore/lite";
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
 import { type Addresses, firebaseOptions, urlOf } from "./addresses";
@@ -13,7 +13,7 @@ export function connectClient(
 ): Client {
   const app = initializeApp(firebaseOptions, name);
   const auth = initializeAuth(app, { persistence });
-  const db = getFirestore(app);
+  const db = createFirestore(app);
   const contentDb = lite.getFirestore(app);
   const functions = getFunctions(app);
   connectAuthEmulator(auth, urlOf(addresses, "auth"), { disableWarnings: true });

@@ -1,11 +1,10 @@
 import "@expo/metro-runtime";
-import { createClient } from "@porchlight/client/client";
+import { createClient, createFirestore } from "@porchlight/client/client";
 import type { PhoneApp } from "@porchlight/client/signIn";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { initializeApp } from "firebase/app";
 import { initializeAuth } from "firebase/auth";
-import { getFirestore } from "firebase/firestore";
 import { getFirestore as getFirestoreLite } from "firebase/firestore/lite";
 import { getFunctions } from "firebase/functions";
 import type { ReactNode } from "react";
@@ -29,7 +28,7 @@ const services: Services = {
   client: createClient({
     auth: initializeAuth(firebase, { persistence }),
     // Its cache stays in memory, so no chat text is left on the device.
-    db: getFirestore(firebase),
+    db: createFirestore(firebase),
     contentDb: getFirestoreLite(firebase),
     functions: getFunctions(firebase, settings.FUNCTIONS_REGION),
   }),

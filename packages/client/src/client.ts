@@ -1,5 +1,11 @@
+import type { FirebaseApp } from "firebase/app";
 import type { Auth } from "firebase/auth";
-import type { Firestore } from "firebase/firestore";
+import {
+  type Firestore,
+  initializeFirestore,
+  memoryEagerGarbageCollector,
+  memoryLocalCache,
+} from "firebase/firestore";
 import type { Firestore as FirestoreLite } from "firebase/firestore/lite";
 import type { Functions } from "firebase/functions";
 
@@ -18,6 +24,13 @@ type Handles = {
 type Clock = { now: () => number; set: (serverNow: number) => void; isSet: () => boolean };
 
 export type Client = Handles & { clock: Clock };
+
+/** Evicts a document when its last listener closes. The default cache would keep 40 MB of past chats in memory. */
+export function createFirestore(app: FirebaseApp): Firestore {
+  return initializeFirestore(app, {
+    localCache: memoryLocalCache({ garbageCollector: memoryEagerGarbageCollector() }),
+  });
+}
 
 export function createClient(handles: Handles): Client {
   let offset: number | undefined;
