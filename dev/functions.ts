@@ -4,5 +4,5 @@ import { connectServices } from "./adminServices";
 
 const services = connectServices(addressesFrom(Number(process.env.PORCHLIGHT_APP_PORT)));
 
-export const { api, sendMessage, screenHeldMessage, followPreferences, fileResource } =
+export const { api, sendMessage, screenHeldMessage, followPreferences, followKeywords, fileResource } =
   createFunctions(services);

@@ -51,13 +51,11 @@ const services: Services = {
 
 const options = { region, secrets: [mailboxSecret, relaySecret] };
 
-export const { api, sendMessage, screenHeldMessage, followPreferences, fileResource } = createFunctions(
-  services,
-  {
+export const { api, sendMessage, screenHeldMessage, followPreferences, followKeywords, fileResource } =
+  createFunctions(services, {
     ...options,
     warmSenders,
-  },
-);
+  });
 
 const settle = (): Promise<void> => runInBackground(services, "deadlines", settleDue);
 

@@ -8,6 +8,7 @@ import { withErrands } from "./errands";
 import { apiHandlers, sendHandlers } from "./handlers";
 import { logFailure } from "./log";
 import { reindexHelper } from "./matching/availability";
+import { updateKeywordRevision } from "./safety/screenCache";
 import type { Services } from "./services";
 
 export type FunctionOptions = Pick<GlobalOptions, "secrets"> & {
@@ -36,7 +37,10 @@ export async function runInBackground(
 export function createFunctions(
   services: Services,
   { warmSenders, ...options }: FunctionOptions = {},
-): Record<"api" | "sendMessage" | "screenHeldMessage" | "followPreferences" | "fileResource", unknown> {
+): Record<
+  "api" | "sendMessage" | "screenHeldMessage" | "followPreferences" | "fileResource" | "followKeywords",
+  unknown
+> {
   return {
     api: onCall(options, (request) => answerCall(services, apiHandlers, request)),
     sendMessage: onCall({ ...options, minInstances: warmSenders ?? 0 }, (request) =>
@@ -49,6 +53,9 @@ export function createFunctions(
     ),
     fileResource: onDocumentWritten({ ...options, document: "resources/{id}", retry: true }, ({ params }) =>
       runInBackground(services, "filing a resource", (scoped) => fileResource(scoped, params.id)),
+    ),
+    followKeywords: onDocumentWritten({ ...options, document: "keywords/{id}", retry: true }, () =>
+      runInBackground(services, "keyword revision", updateKeywordRevision),
     ),
     followPreferences: onDocumentUpdated(
       { ...options, document: "users/{uid}", retry: true },

@@ -30,6 +30,8 @@ export type Collections = {
   topics: CollectionReference;
   keywords: CollectionReference;
   resources: CollectionReference;
+  /** `revisions/{collection}`: `id` changes with each write to that collection. */
+  revisions: Of<{ id: string }>;
 
   users: Of<UserRecord>;
   history: (uid: string) => Of<HistoryEntry>;
@@ -62,6 +64,7 @@ export const collectionsOf: (db: Firestore) => Collections = memoize((db: Firest
     topics: at("topics"),
     keywords: at("keywords"),
     resources: at("resources"),
+    revisions: at("revisions"),
 
     users: at("users"),
     history: (uid) => at("users", uid, "history"),
