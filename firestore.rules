@@ -109,29 +109,29 @@ service cloud.firestore {
     // Chats. The chat document names both students, so no device reads it.
 
     match /chats/{chatId} {
-      function chat() {
+      function getChat() {
         return get(/databases/$(database)/documents/chats/$(chatId)).data;
       }
 
-      function seated() {
-        return verified() && request.auth.uid in [chat().seekerId, chat().helperId] && inGoodStanding(me());
+      function isParticipant(chat) {
+        return verified() && request.auth.uid in [chat.seekerId, chat.helperId] && inGoodStanding(me());
       }
 
-      function mySeat() {
-        return request.auth.uid == chat().seekerId ? chat().seats.seeker.id : chat().seats.helper.id;
+      function getOwnSeat(chat) {
+        return request.auth.uid == chat.seekerId ? chat.seats.seeker.id : chat.seats.helper.id;
       }
 
-      function peerSeat() {
-        return request.auth.uid == chat().seekerId ? chat().seats.helper.id : chat().seats.seeker.id;
+      function getPeerSeat(chat) {
+        return request.auth.uid == chat.seekerId ? chat.seats.helper.id : chat.seats.seeker.id;
       }
 
-      function talking() {
-        return seated() && chat().endedAt == null && now() < chat().endsAt;
+      function mayWrite(chat) {
+        return isParticipant(chat) && chat.endedAt == null && now() < chat.endsAt;
       }
 
-      function mayReadBack() {
-        let end = chat().endedAt == null ? chat().endsAt : chat().endedAt;
-        return seated() && now() < end + 600000; // limits.transcriptMs
+      function mayRead(chat) {
+        let end = chat.endedAt == null ? chat.endsAt : chat.endedAt;
+        return isParticipant(chat) && now() < end + 600000; // limits.transcriptMs
       }
 
       function inChat(collection, id) {
@@ -140,24 +140,32 @@ service cloud.firestore {
 
       match /messages/{messageId} {
         // Only the peer can say that the check is down, so no sender can go round it alone.
-        function peerSeesOutage() {
-          return now() < get(inChat('marks', peerSeat())).data.checkDownAt.toMillis() + 30000; // limits.outageMarkMs
+        function peerSeesOutage(chat) {
+          return now() < get(inChat('marks', getPeerSeat(chat))).data.checkDownAt.toMillis() + 30000; // limits.outageMarkMs
         }
 
-        function releases(held) {
+        function releases(chat, held) {
           return held.ownerId == request.auth.uid && request.resource.data == {
-            'senderId': mySeat(),
+            'senderId': getOwnSeat(chat),
             'kind': 'text',
             'body': held.body,
-            'audience': [mySeat(), peerSeat()],
+            'audience': [getOwnSeat(chat), getPeerSeat(chat)],
             'delivery': 'unchecked',
             'flagLevel': 'none',
             'createdAt': request.time
           };
         }
 
-        allow read: if mayReadBack() && mySeat() in resource.data.audience;
-        allow create: if talking() && peerSeesOutage() && releases(get(inChat('held', messageId)).data);
+        function mayReadMessage(chat) {
+          return mayRead(chat) && getOwnSeat(chat) in resource.data.audience;
+        }
+
+        function mayReleaseMessage(chat) {
+          return mayWrite(chat) && peerSeesOutage(chat) && releases(chat, get(inChat('held', messageId)).data);
+        }
+
+        allow read: if mayReadMessage(getChat());
+        allow create: if mayReleaseMessage(getChat());
       }
 
       match /held/{messageId} {
@@ -174,8 +182,8 @@ service cloud.firestore {
             && held.body.matches('(?s).{1,1000}'); // limits.messageLength
         }
 
-        allow get: if seated() && resource.data.ownerId == request.auth.uid;
-        allow create: if talking() && wellFormed(request.resource.data) && paidFor();
+        allow get: if isParticipant(getChat()) && resource.data.ownerId == request.auth.uid;
+        allow create: if mayWrite(getChat()) && wellFormed(request.resource.data) && paidFor();
       }
 
       match /senders/{uid} {
@@ -186,8 +194,8 @@ service cloud.firestore {
             && budgetAt >= now() && budgetAt <= now() + (burst - 1) * interval;
         }
 
-        allow get: if owns(uid) && seated();
-        allow update: if owns(uid) && talking() && changesOnly(['budgetAt', 'spentOn'])
+        allow get: if owns(uid) && isParticipant(getChat());
+        allow update: if owns(uid) && mayWrite(getChat()) && changesOnly(['budgetAt', 'spentOn'])
           && spendsOne(request.resource.data.budgetAt)
           && existsAfter(inChat('held', request.resource.data.spentOn));
       }
@@ -198,8 +206,8 @@ service cloud.firestore {
           return value == null || value == request.time || (resource != null && value == resource.data.get(field, null));
         }
 
-        allow get: if mayReadBack();
-        allow create, update: if talking() && seat == mySeat()
+        allow get: if mayRead(getChat());
+        allow create, update: if mayWrite(getChat()) && seat == getOwnSeat(getChat())
           && request.resource.data.keys().hasOnly(['seenAt', 'typingAt', 'checkDownAt'])
           && nowOrKept('seenAt') && nowOrKept('typingAt') && nowOrKept('checkDownAt');
       }
