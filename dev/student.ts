@@ -72,7 +72,8 @@ export async function signInStudent(
     }
   };
 
-  await until(() => seen.user !== undefined);
+  // The emulator can lose a write that races a listener's first snapshot.
+  await until(() => seen.user !== undefined && seen.activity !== undefined);
   if (!seen.user) await setUpProfile(client, uid, profile);
   await until(() => seen.user && seen.activity);
 
