@@ -3,7 +3,7 @@ import { ContactSheet } from "@/features/crisis/ContactSheet";
 import { reachContact } from "@/features/crisis/reachContact";
 import type { Contact } from "@/lib/links";
 import { FollowLink } from "./followLink";
-import { TypesetMarkdown } from "./TypesetMarkdown";
+import { IncrementalMarkdown } from "./IncrementalMarkdown";
 
 export function ArticleBody({ markdown }: { markdown: string }): ReactNode {
   const [unreached, setUnreached] = useState<Contact | null>(null);
@@ -14,7 +14,7 @@ export function ArticleBody({ markdown }: { markdown: string }): ReactNode {
 
   return (
     <FollowLink value={follow}>
-      <TypesetMarkdown markdown={markdown} />
+      <IncrementalMarkdown markdown={markdown} />
       {unreached && <ContactSheet contact={unreached} onClose={() => setUnreached(null)} />}
     </FollowLink>
   );
