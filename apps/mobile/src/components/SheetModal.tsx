@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { Keyboard, Modal, Platform } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { FullWindowOverlay } from "react-native-screens";
+import { GestureRoot } from "./DragArea";
 
 type Props = { label: string; onClose: () => void; children: ReactNode };
 
@@ -17,9 +17,9 @@ export function SheetModal({ label, onClose, children }: Props): ReactNode {
   if (Platform.OS === "ios") {
     return (
       <FullWindowOverlay>
-        <GestureHandlerRootView collapsable={false} onAccessibilityEscape={() => onClose()}>
+        <GestureRoot collapsable={false} onAccessibilityEscape={() => onClose()}>
           {children}
-        </GestureHandlerRootView>
+        </GestureRoot>
       </FullWindowOverlay>
     );
   }
@@ -31,7 +31,7 @@ export function SheetModal({ label, onClose, children }: Props): ReactNode {
       aria-label={label}
       onRequestClose={() => onClose()}
     >
-      <GestureHandlerRootView>{children}</GestureHandlerRootView>
+      <GestureRoot>{children}</GestureRoot>
     </Modal>
   );
 }

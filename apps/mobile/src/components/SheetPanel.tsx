@@ -1,11 +1,11 @@
 import { XIcon } from "phosphor-react-native/src/icons/X";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Gesture, GestureDetector } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themedStyles } from "@/theme/themedStyles";
 import { motionMs, radius, sizes, space } from "@/theme/tokens";
+import { DragArea } from "./DragArea";
 import { IconAction } from "./IconAction";
 import { Text } from "./Text";
 
@@ -21,27 +21,27 @@ export function SheetPanel({ title, floating, onClose, children }: Props): React
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(0);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
-  const pull = Gesture.Pan()
-    .enabled(!floating)
-    .runOnJS(true)
-    .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
-    .onEnd(({ translationY, velocityY }) => {
-      if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) onClose();
-      drop.set(withTiming(0, { duration: motionMs.calm }));
-    });
+
+  function releaseDrag(translationY: number, velocityY: number): void {
+    if (translationY > CLOSING_DRAG || velocityY > CLOSING_SPEED) onClose();
+    drop.set(withTiming(0, { duration: motionMs.calm }));
+  }
 
   return (
     <Animated.View
       style={[styles.panel, floating ? styles.floating : { paddingBottom: insets.bottom }, dropped]}
     >
-      <GestureDetector gesture={pull}>
-        <View style={styles.header}>
-          {!floating && <View style={styles.grip} />}
-          <Text variant="heading" level={2} style={styles.title}>
-            {title}
-          </Text>
-        </View>
-      </GestureDetector>
+      <DragArea
+        enabled={!floating}
+        onDrag={(translationY) => drop.set(Math.max(0, translationY))}
+        onRelease={releaseDrag}
+        style={styles.header}
+      >
+        {!floating && <View style={styles.grip} />}
+        <Text variant="heading" level={2} style={styles.title}>
+          {title}
+        </Text>
+      </DragArea>
       <IconAction icon={XIcon} label="Close" color="muted" onPress={onClose} style={styles.close} />
       {children}
     </Animated.View>

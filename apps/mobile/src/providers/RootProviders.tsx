@@ -1,8 +1,8 @@
 import { PersistQueryClientProvider } from "@tanstack/react-query-persist-client";
 import type { ReactNode } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+import { GestureRoot } from "@/components/DragArea";
 import { ChatKeeper } from "@/features/chat/ChatKeeper";
 import { contentCache } from "@/features/content/cache/contentCache";
 import { AlertKeeper } from "@/features/alerts/AlertKeeper";
@@ -25,7 +25,7 @@ export function RootProviders({
         <SessionKeeper />
         <ChatKeeper />
         <AlertKeeper />
-        <GestureHandlerRootView>
+        <GestureRoot>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <ThemeScope>
@@ -34,7 +34,7 @@ export function RootProviders({
               </ThemeScope>
             </KeyboardProvider>
           </SafeAreaProvider>
-        </GestureHandlerRootView>
+        </GestureRoot>
       </PersistQueryClientProvider>
     </ServicesContext>
   );
