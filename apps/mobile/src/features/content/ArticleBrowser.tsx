@@ -21,6 +21,12 @@ import { ShelfPicker } from "./ShelfPicker";
 import { StoredCopyNote } from "./StoredCopyNote";
 import type { Refresh } from "./useRefresh";
 
+/**
+ * Each search keystroke re-renders every mounted row, so results use the native default in a browser too.
+ * Other lists keep the browser's 500, which lets the Tab key reach the row below a cover.
+ */
+const SEARCH_DRAW_DISTANCE = 250;
+
 type Props = { articles: ShelvedArticle[]; failed: boolean; refresh: Refresh };
 type Filter = { query: string; chosen: Shelf };
 
@@ -81,6 +87,7 @@ export function ArticleBrowser({ articles, failed, refresh }: Props): ReactNode 
       <ColumnList
         ref={list}
         data={items}
+        drawDistance={searching ? SEARCH_DRAW_DISTANCE : undefined}
         renderItem={({ item, index }) => <ShelfEntry item={item} first={index === 0} />}
         onScrollBeginDrag={() => Keyboard.dismiss()}
         ListHeaderComponent={<StoredCopyNote failed={failed} />}

@@ -25,8 +25,6 @@ export function ColumnList<Item extends { key: string; kind: string }>(props: Pr
         maintainVisibleContentPosition={{ disabled: true }}
         CellRendererComponent={NumberedRow}
         onCommitLayoutEffect={() => keepReadingOrder(frame.current)}
-        // The native default. Web's is 500, and each search keystroke re-renders every mounted row.
-        drawDistance={250}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: margin + space.lg, paddingBottom: space.xl }}
         {...props}
