@@ -11,7 +11,6 @@ import { onlineManager, QueryClientProvider } from "@tanstack/react-query";
 import { Stack } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
-import { GiftedChat } from "react-native-gifted-chat";
 import { ActivityGuide } from "@/features/matching/guide/ActivityGuide";
 import { useSession } from "@/features/session/session";
 import { openLink } from "@/lib/openLink";
@@ -21,6 +20,7 @@ import { ActiveChatBanner } from "./ActiveChatBanner";
 import { ChatKeeper } from "./ChatKeeper";
 import { ChatScreen } from "./ChatScreen";
 import { SummaryScreen } from "./summary/SummaryScreen";
+import { EntryRow } from "./thread/EntryRow";
 
 jest.mock("@porchlight/client/call");
 jest.mock("@porchlight/client/messages");
@@ -28,6 +28,9 @@ jest.mock("@porchlight/client/chat/presence", () => ({
   openPresence: (_context, { id }) => ({ chatId: id, tick() {}, typed() {}, close() {} }),
 }));
 jest.mock("@/lib/openLink");
+jest.mock("./thread/EntryRow", () => ({
+  EntryRow: jest.fn(jest.requireActual("./thread/EntryRow").EntryRow),
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 
 // The router's testing library brings Reanimated's mock, which lacks this hook.
@@ -157,15 +160,17 @@ test("a helper sends a suggested reply, and hears the answer read out", async ()
   );
 });
 
-test("neither the countdown nor typing draws the list again", async () => {
+test("neither the countdown nor typing re-renders a message row", async () => {
   await openChat("seeker");
   await receive({ body: "hello" });
-  const listProps = () => screen.UNSAFE_getByType(GiftedChat).props;
-  const before = listProps();
+  const initialRenderCount = EntryRow.mock.calls.length;
+  expect(initialRenderCount).toBeGreaterThan(0);
+
   await pass(10_000);
   fireEvent.changeText(input(), "hi");
+
   expect(screen.getByRole("timer")).toHaveTextContent("19:50");
-  expect(listProps() === before).toBe(true);
+  expect(EntryRow).toHaveBeenCalledTimes(initialRenderCount);
 });
 
 test("a safety card dials and texts in one tap", async () => {

@@ -10,7 +10,7 @@ blockParser.core.ruler.enableOnly(["normalize", "block"]);
 /** Splits `markdown` between top-level blocks, into sections that render the same apart as together. */
 export function splitMarkdown(markdown: string): string[] {
   if (markdown.length <= MIN_SECTION_LENGTH) return [markdown];
-  const environment: { references?: never } = {};
+  const environment = {};
   const tokens = blockParser.parse(markdown, environment);
   // A reference link and its definition must be parsed together.
   if ("references" in environment) return [markdown];
