@@ -65,14 +65,15 @@ function EndedChat({ summary }: { summary: SummaryView }): ReactNode {
       </Column>
       {cardShown && <SafetyCard title="Help is still here" />}
       <HelperWrapUp summary={{ ...summary, cardShown }} />
-      <RatingChoice summary={summary} />
-      <LastMessages summary={summary} entries={entries} />
       <Column>
-        <ListGroup>
-          <ListRow icon={ChatsCircleIcon} title="Chat again later" subtitle={later} />
-        </ListGroup>
+        <RatingChoice summary={summary} />
+        {/* Above the transcript, so that reporting abuse does not mean scrolling through it again. */}
         <PeerChoices summary={summary} />
       </Column>
+      <LastMessages summary={summary} entries={entries} />
+      <ListGroup>
+        <ListRow icon={ChatsCircleIcon} title="Chat again later" subtitle={later} />
+      </ListGroup>
     </Screen>
   );
 }
