@@ -7,7 +7,9 @@ export function startSentry(dsn: string, version: string): (error: unknown) => v
     dsn,
     release: `porchlight@${version}`,
     sendDefaultPii: false,
-    // Breadcrumbs record console lines, addresses and tapped text. This also holds for native crashes.
+    // The native SDKs bypass `beforeSend`, and their events carry exception messages and an installation ID.
+    enableNative: false,
+    // Breadcrumbs record console lines, addresses and tapped text.
     maxBreadcrumbs: 0,
     enableAutoSessionTracking: false,
     beforeSend: (event, { originalException }) => scrubReport(event, originalException),
