@@ -5,7 +5,7 @@ import { Platform, type ScrollViewProps, View } from "react-native";
 import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { goBack } from "@/lib/goBack";
-import { ScreenFocusContext } from "@/lib/useAnnouncement";
+import { IsScreenFocusedContext } from "@/lib/useAnnouncement";
 import { useHardwareBack } from "@/lib/useHardwareBack";
 import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { usePageTitle } from "@/lib/usePageTitle";
@@ -127,7 +127,7 @@ export function Screen({
       )}
     </View>
   );
-  return <ScreenFocusContext value={isFocused}>{page}</ScreenFocusContext>;
+  return <IsScreenFocusedContext value={isFocused}>{page}</IsScreenFocusedContext>;
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -146,7 +146,7 @@ describe("every member route", () => {
       role: pathname.startsWith("/moderation") ? "moderator" : "student",
     });
     expect(screen.getAllByRole("heading")).not.toEqual([]);
-    expect(screen.queryByText("Page not found")).toBeNull();
+    expect(screen.queryByRole("heading", { name: /^(Page not found|Opening)$/ })).toBeNull();
     expect([screen.toJSON()].flat().flatMap(findRawText)).toEqual([]);
   });
 });
