@@ -1,31 +1,33 @@
 import { type ChatRequest, requestKeys } from "@porchlight/domain/matching";
-import { shuffle } from "es-toolkit";
 import type { Firestore } from "firebase-admin/firestore";
 import { collectionsOf } from "../store/collections";
 import { eachDocument } from "../store/pages";
 
-const PAGE = 4;
+const PAGE_SIZE = 4;
 
-/** The listed helpers who suit a request: fewest recent chats first, then at random. */
-export async function* rankedHelperIds(db: Firestore, request: ChatRequest): AsyncGenerator<string> {
-  const listed = collectionsOf(db)
+/**
+ * Yields the listed helpers who suit `request` and have at least `chatCount` recent chats: fewest chats
+ * first, then at random. The first query usually finds the first of them.
+ */
+export async function* findRankedHelperIds(
+  db: Firestore,
+  request: ChatRequest,
+  chatCount = 0,
+): AsyncGenerator<string> {
+  const ranked = collectionsOf(db)
     .roster.where("keys", "array-contains-any", requestKeys(request))
     .orderBy("rank")
     .select("rank");
 
-  for (let chats = 0; ; chats++) {
-    const { docs } = await listed.startAt(chats).limit(PAGE).get();
-    const chatsOf = (doc: (typeof docs)[number]): number => Math.floor(doc.get("rank"));
-    if (!docs[0] || docs.length < PAGE) {
-      yield* shuffle(docs)
-        .sort((a, b) => chatsOf(a) - chatsOf(b))
-        .map((doc) => doc.id);
-      return;
-    }
-    // Entering the tied helpers at a random point keeps simultaneous seekers from all trying the same one.
-    chats = chatsOf(docs[0]);
-    const pivot = chats + Math.random();
-    for await (const doc of eachDocument(listed.startAt(pivot).endBefore(chats + 1), PAGE)) yield doc.id;
-    for await (const doc of eachDocument(listed.startAt(chats).endBefore(pivot), PAGE)) yield doc.id;
+  // A random pivot keeps concurrent requests from all claiming the same helper.
+  const pivot = chatCount + Math.random();
+  for await (const entry of eachDocument(ranked.startAt(pivot).endBefore(chatCount + 1), PAGE_SIZE)) {
+    yield entry.id;
+  }
+  // The wrap-around has no upper bound, so it also finds the next `chatCount` that any helper has.
+  for await (const entry of eachDocument(ranked.startAt(chatCount), PAGE_SIZE)) {
+    const rank: number = entry.get("rank");
+    if (rank < pivot) yield entry.id;
+    if (rank >= chatCount + 1) return yield* findRankedHelperIds(db, request, Math.floor(rank));
   }
 }

@@ -10,7 +10,7 @@ import type { Change } from "../store/change";
 import { collectionsOf } from "../store/collections";
 import { eachDocument } from "../store/pages";
 import { areKeptApart } from "./blocks";
-import { rankedHelperIds } from "./candidates";
+import { findRankedHelperIds } from "./candidates";
 import { refreshRoster } from "./roster";
 
 const MOST_IN_ONE_FILTER = 30;
@@ -48,7 +48,7 @@ async function claim(
 /** Offers a pending request to the best helper, and returns who that was. */
 export async function offerNext(services: Services, request: ChatRequest): Promise<string | null> {
   if (request.state !== "pending") return null;
-  for await (const helperId of rankedHelperIds(services.db, request)) {
+  for await (const helperId of findRankedHelperIds(services.db, request)) {
     if (request.declinedBy.includes(helperId)) continue;
     const { result } = await attempt(services, (change) => claim(change, request, helperId));
     if (result !== "unsuited") return result === "offered" ? helperId : null;
