@@ -4,19 +4,19 @@ import { context } from "esbuild";
 import type { Addresses } from "../addresses";
 import { fromRoot } from "./settings";
 
-/** Builds the dev functions and the stand-in server into `folder`. Returns what stops the watching. */
+/** Bundles `functionsEntry` and the stand-in server into `outputDirectory`. Returns the bundler's disposer. */
 export async function bundleServer(
   { ports }: Addresses,
-  folder: string,
-  watch: boolean,
+  outputDirectory: string,
+  { functionsEntry, watch }: { functionsEntry: string; watch: boolean },
 ): Promise<() => Promise<void>> {
   const bundler = await context({
     entryPoints: {
-      "functions/index": fromRoot("dev/functions.ts"),
+      "functions/index": fromRoot(functionsEntry),
       "standIns/host": fromRoot("dev/standIns/host.ts"),
       "standIns/server": fromRoot("dev/standIns/server.ts"),
     },
-    outdir: folder,
+    outdir: outputDirectory,
     bundle: true,
     platform: "node",
     format: "esm",
@@ -32,7 +32,7 @@ export async function bundleServer(
       main: "index.js",
       dependencies: { "firebase-admin": "*", "firebase-functions": "*" },
     };
-    await writeFile(path.join(folder, "functions/package.json"), JSON.stringify(manifest));
+    await writeFile(path.join(outputDirectory, "functions/package.json"), JSON.stringify(manifest));
     if (watch) await bundler.watch();
   } catch (error) {
     await bundler.dispose();

@@ -17,7 +17,7 @@ async function warmFunctions(addresses: Addresses): Promise<void> {
  * Starts the emulators with the real rules and functions, and the stand-ins for push and the scheduler.
  * A dev stack keeps its data and follows edits; a test stack starts empty.
  */
-export async function startStack(kind: StackKind): Promise<Running> {
+export async function startStack(kind: StackKind, functionsEntry = "dev/functions.ts"): Promise<Running> {
   const addresses = addressesOf(kind);
   await checkPrerequisites(addresses);
 
@@ -26,7 +26,7 @@ export async function startStack(kind: StackKind): Promise<Running> {
   await rm(folder, { recursive: true, force: true });
   await mkdir(fromRoot(".data"), { recursive: true });
 
-  const stopBundling = await bundleServer(addresses, folder, kind === "dev");
+  const stopBundling = await bundleServer(addresses, folder, { functionsEntry, watch: kind === "dev" });
   try {
     const emulators = await startEmulators(
       addresses,

@@ -25,16 +25,24 @@ async function checkIndexes() {
   }
 }
 
-/** Global setup for every runner that needs the emulators. Returns its teardown. */
-export default async function setUpEmulators(): Promise<() => Promise<void>> {
+/** Starts and seeds the emulators. Returns the teardown, which also checks the indexes that were used. */
+export async function startTestStack(functionsEntry?: string): Promise<() => Promise<void>> {
   if (attached && !(await isListening(addresses.host, addresses.ports.standIns))) {
     throw new SetupError("PORCHLIGHT_ATTACH is set, but `npm run dev` is not running on this port offset.");
   }
   // Vitest runs this once for each project, with no module shared between them.
   if (attached || process.env.PORCHLIGHT_TEST_STACK) return async () => {};
 
-  const stack = await startStack("test");
+  const stack = await startStack("test", functionsEntry);
   process.env.PORCHLIGHT_TEST_STACK = "running";
   await seedContent(services);
-  return () => checkIndexes().finally(() => stack.stop());
+  return () => {
+    delete process.env.PORCHLIGHT_TEST_STACK;
+    return checkIndexes().finally(() => stack.stop());
+  };
+}
+
+/** Global setup for Vitest. */
+export default function setUpEmulators() {
+  return startTestStack();
 }

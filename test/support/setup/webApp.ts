@@ -4,18 +4,18 @@ import sirv from "sirv";
 import { bundleDevApp } from "../../../dev/stack/expo";
 import { fromRoot } from "../../../dev/stack/settings";
 import { addresses, attached } from "../stack";
-import setUpEmulators from "./emulators";
+import { startTestStack } from "./emulators";
 
-/** Global setup for browser tests: the emulators, and an exported web build of the dev entry. */
+/** Starts the emulators and serves a production-mode web export of the dev entry. Returns the teardown. */
 export default async function setUpWebApp(): Promise<() => Promise<void>> {
-  if (attached) return setUpEmulators();
+  if (attached) return startTestStack();
 
-  const folder = fromRoot(`dev/app/dist/web-${addresses.ports.app}`);
+  const outputDirectory = fromRoot(`dev/app/dist/web-${addresses.ports.app}`);
   const [tearDownEmulators] = await Promise.all([
-    setUpEmulators(),
-    bundleDevApp(["export", "--platform=web", `--output-dir=${folder}`]),
+    startTestStack(),
+    bundleDevApp(["export", "--platform=web", `--output-dir=${outputDirectory}`]),
   ]);
-  const server = createServer(sirv(folder, { single: true, etag: true }));
+  const server = createServer(sirv(outputDirectory, { single: true, etag: true }));
   await once(server.listen(addresses.ports.app, addresses.host), "listening");
 
   return async () => {
