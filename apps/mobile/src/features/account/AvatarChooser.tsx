@@ -6,7 +6,7 @@ import { getRadioTabIndex } from "@/components/getRadioTabIndex";
 import { Touchable } from "@/components/Touchable";
 import { themedStyles } from "@/theme/themedStyles";
 import { radius, sizes, space } from "@/theme/tokens";
-import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
+import { useIsSmallScreen } from "@/theme/useIsSmallScreen";
 
 const AVATAR_TO_CELL_RATIO = 0.75;
 const MAX_AVATAR_SIZE = 75;
@@ -16,8 +16,8 @@ type Props = { value: AvatarId | null; onChange: (avatarId: AvatarId) => void; d
 export function AvatarChooser({ value, onChange, disabled }: Props): ReactNode {
   const styles = useStyles();
   const { width } = useWindowDimensions();
-  // Fewer rows in a compact window keep the usernames below in view.
-  const columnCount = useIsCompactHeight() ? 6 : 4;
+  // Fewer rows on a small screen keep the usernames below in view.
+  const columnCount = useIsSmallScreen() ? 6 : 4;
   const cellWidth = (Math.min(width, sizes.column) - 2 * space.lg) / columnCount;
   const size = Math.min(Math.round(cellWidth * AVATAR_TO_CELL_RATIO), MAX_AVATAR_SIZE);
   return (

@@ -9,21 +9,21 @@ import { Screen } from "@/components/Screen";
 import { Text } from "@/components/Text";
 import { CrisisSheet } from "@/features/crisis/CrisisSheet";
 import { EmergencyCallButton } from "@/features/crisis/EmergencyCallButton";
-import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
+import { useIsSmallScreen } from "@/theme/useIsSmallScreen";
 
 export function WelcomeScreen(): ReactNode {
   const [showingLines, setShowingLines] = useState(false);
   // A smaller lantern keeps the emergency button in view.
-  const isCompact = useIsCompactHeight();
+  const isSmallScreen = useIsSmallScreen();
   const { fontScale } = useWindowDimensions();
   return (
     <Screen title="Welcome" header="none">
       <Column align="center" justify="center" gap="xs" style={{ flexGrow: 1 }}>
-        <Lantern size={isCompact ? 132 / fontScale : 240} />
+        <Lantern size={isSmallScreen ? 132 / fontScale : 240} />
         <Text variant="display" level={1}>
           Porchlight
         </Text>
-        <Text variant={isCompact ? "body" : "reading"} color="muted" center style={{ maxWidth: 300 }}>
+        <Text variant={isSmallScreen ? "body" : "reading"} color="muted" center style={{ maxWidth: 300 }}>
           Twenty minutes with a student on your campus who has been there. No&nbsp;real&nbsp;names.
         </Text>
       </Column>

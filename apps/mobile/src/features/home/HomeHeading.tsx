@@ -4,7 +4,7 @@ import { type ReactNode, useSyncExternalStore } from "react";
 import { Column } from "@/components/Layout";
 import { Text } from "@/components/Text";
 import { space } from "@/theme/tokens";
-import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
+import { useIsSmallScreen } from "@/theme/useIsSmallScreen";
 
 const onReturn = (look: () => void): (() => void) => focusManager.subscribe(look);
 
@@ -16,13 +16,13 @@ function greeting(): string {
 }
 
 export function HomeHeading({ username }: { username: string }): ReactNode {
-  const isCompact = useIsCompactHeight();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <Column gap="none" grow style={{ paddingVertical: space.xs }}>
       <Text variant="caption" color="muted">
         {useSyncExternalStore(onReturn, greeting)}
       </Text>
-      <Text variant={isCompact ? "subtitle" : "title"} level={1} numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant={isSmallScreen ? "subtitle" : "title"} level={1} numberOfLines={1} adjustsFontSizeToFit>
         {username}
       </Text>
     </Column>

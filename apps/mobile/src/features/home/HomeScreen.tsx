@@ -14,7 +14,7 @@ import { RequestBanner } from "@/features/matching/waiting/RequestBanner";
 import { SuspendedCard } from "@/features/notices/SuspendedCard";
 import { useMe, useSession } from "@/features/session/session";
 import { radius, space } from "@/theme/tokens";
-import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
+import { useIsSmallScreen } from "@/theme/useIsSmallScreen";
 import { AskCard } from "./AskCard";
 import { HomeHeading } from "./HomeHeading";
 import { EditorCard, ModeratorCard } from "./StaffCards";
@@ -35,7 +35,7 @@ function ChatControls(): ReactNode {
 
 export function HomeScreen(): ReactNode {
   const { username, avatarId, role, status } = useMe();
-  const isCompact = useIsCompactHeight();
+  const isSmallScreen = useIsSmallScreen();
   return (
     <Screen
       title="Home"
@@ -44,8 +44,8 @@ export function HomeScreen(): ReactNode {
       headerContent={<HomeHeading username={username} />}
       actions={
         <>
-          {/* In a compact window the emergency strip can be below the visible area. */}
-          {isCompact && <UrgentHelp />}
+          {/* On a small screen the emergency strip can be below the visible area. */}
+          {isSmallScreen && <UrgentHelp />}
           <Touchable
             aria-label="Your profile"
             onPress={() => router.navigate("/profile")}

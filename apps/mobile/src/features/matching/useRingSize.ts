@@ -1,8 +1,8 @@
-import { useIsCompactHeight } from "@/theme/useIsCompactHeight";
+import { useIsSmallScreen } from "@/theme/useIsSmallScreen";
 
-const COMPACT_SIZE = 112;
+const SMALL_SIZE = 112;
 
-/** Shrinks a countdown ring in a compact window, so that the text under it stays in view. */
+/** Shrinks a countdown ring on a small screen, so that the text under it stays in view. */
 export function useRingSize(regularSize: number): number {
-  return useIsCompactHeight() ? COMPACT_SIZE : regularSize;
+  return useIsSmallScreen() ? SMALL_SIZE : regularSize;
 }

@@ -11,7 +11,7 @@ export function SectionTabs(): ReactNode {
   const wide = useWide();
   return (
     <Tabs
-      backBehavior="history"
+      backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) =>

@@ -7,8 +7,10 @@ import { InlineError } from "@/components/InlineError";
 import { Lantern } from "@/components/Lantern";
 import { Column } from "@/components/Layout";
 import { Screen } from "@/components/Screen";
+import { UrgentHelp } from "@/features/chat/compose/UrgentHelp";
 import { SafetyCard } from "@/features/chat/SafetyCard";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { useOnline } from "@/lib/useOnline";
 import { Centerpiece } from "../Centerpiece";
 import { useAskForChat } from "../useAskForChat";
@@ -17,6 +19,7 @@ import { useRingSize } from "../useRingSize";
 export function NobodyFree({ request }: { request: RequestView }): ReactNode {
   const { topicId, note, crisis, usedPreferences } = request;
   const online = useOnline();
+  const isFooterSticky = !useIsCompactHeight();
   const size = useRingSize(160);
   const ask = useAskForChat();
   const retry = (skipPreferences: boolean): { disabled: boolean; busy: boolean; onPress: () => void } => ({
@@ -27,7 +30,7 @@ export function NobodyFree({ request }: { request: RequestView }): ReactNode {
   const problem = ask.error ? explain(ask.error) : ask.data?.refusal && refusalText[ask.data.refusal];
 
   return (
-    <Screen title="Your request" footer={<EmergencyStrip />}>
+    <Screen title="Your request" actions={!isFooterSticky && <UrgentHelp />} footer={<EmergencyStrip />}>
       {crisis !== "none" && <SafetyCard />}
       <Centerpiece
         picture={<Lantern size={size} lit={false} />}

@@ -16,10 +16,12 @@ import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useAlertPermission, useAllowAlerts } from "@/features/alerts/useAlerts";
+import { UrgentHelp } from "@/features/chat/compose/UrgentHelp";
 import { SafetyCard } from "@/features/chat/SafetyCard";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
 import { useTopicLabel } from "@/features/session/useTopics";
 import { formatCountdown, useHasPassed, useSecondsLeft } from "@/lib/useCountdown";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { useOnline } from "@/lib/useOnline";
 import { space } from "@/theme/tokens";
 import { Centerpiece } from "../Centerpiece";
@@ -62,6 +64,7 @@ function WaitClock({ request }: { request: RequestView }): ReactNode {
 
 export function Searching({ request }: { request: RequestView }): ReactNode {
   const online = useOnline();
+  const isFooterSticky = !useIsCompactHeight();
   const nobodyYet = useHasPassed(request.askingUntil + HANDOVER_MS) && online;
   const permission = useAlertPermission();
   const allowAlerts = useAllowAlerts();
@@ -71,6 +74,7 @@ export function Searching({ request }: { request: RequestView }): ReactNode {
   return (
     <Screen
       title="Finding a peer"
+      actions={!isFooterSticky && <UrgentHelp />}
       footer={
         <>
           <EmergencyStrip />

@@ -11,15 +11,16 @@ import { ConfirmSheet } from "@/components/ConfirmSheet";
 import { InlineError } from "@/components/InlineError";
 import { Column } from "@/components/Layout";
 import { StatusView } from "@/components/StatusView";
+import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
 import { themedStyles } from "@/theme/themedStyles";
 import { space } from "@/theme/tokens";
 import { NotLoaded } from "../NotLoaded";
 import { reviewsByUrgency, tagOf } from "../queue/caseSummary";
 import { useLive } from "../useLive";
 import { useNow } from "../useNow";
+import { CareNote } from "./CareNote";
 import { DecisionBar, type BarLayout } from "./DecisionBar";
 import { EvidenceList } from "./EvidenceList";
-import { CareNote } from "./CareNote";
 import { StudentHeading } from "./StudentHeading";
 import { TranscriptExcerpt } from "./TranscriptExcerpt";
 import { useDecisions } from "./useDecisions";
@@ -44,6 +45,7 @@ export function ItemPane({ caseId, ...layout }: BarLayout & { caseId: string }):
 function LoadedItem({ file, ...layout }: BarLayout & { file: CaseFile }): ReactNode {
   const styles = useStyles();
   const now = useNow();
+  const isFooterSticky = !useIsCompactHeight();
   const { item } = file;
   const [userId, setUserId] = useState(reviewsByUrgency(item)[0]?.userId ?? "");
   const decisions = useDecisions(item, userId);
@@ -52,6 +54,28 @@ function LoadedItem({ file, ...layout }: BarLayout & { file: CaseFile }): ReactN
   const peer = item.people.find((person) => person.userId !== userId);
   const peerReview = peer && reviewOf(item, peer.userId);
   const inset = { paddingHorizontal: layout.narrow ? space.lg : space.xl };
+
+  const footer = (
+    <Column gap="sm" style={isFooterSticky && [styles.footer, inset]}>
+      {decisions.changed && (
+        <Banner
+          icon={ArrowsClockwiseIcon}
+          title="This item has changed"
+          message="Look it over before you decide."
+          trailing={<Button label="I have" variant="second" compact onPress={decisions.catchUp} />}
+        />
+      )}
+      <InlineError message={decisions.question ? null : decisions.error} />
+      <DecisionBar
+        review={review}
+        allowed={allowed}
+        running={decisions.running}
+        onAct={decisions.start}
+        narrow={layout.narrow}
+        next={item.state === "closed" ? layout.next : undefined}
+      />
+    </Column>
+  );
 
   return (
     <Column role="region" aria-label="Item" gap="none" grow>
@@ -73,26 +97,9 @@ function LoadedItem({ file, ...layout }: BarLayout & { file: CaseFile }): ReactN
           onCloseChat={allowed.close_chat ? () => decisions.start("close_chat") : undefined}
         />
         <TranscriptExcerpt file={file} userId={userId} />
+        {!isFooterSticky && footer}
       </ScrollView>
-      <Column gap="sm" style={[styles.footer, inset]}>
-        {decisions.changed && (
-          <Banner
-            icon={ArrowsClockwiseIcon}
-            title="This item has changed"
-            message="Look it over before you decide."
-            trailing={<Button label="I have" variant="second" compact onPress={decisions.catchUp} />}
-          />
-        )}
-        <InlineError message={decisions.question ? null : decisions.error} />
-        <DecisionBar
-          review={review}
-          allowed={allowed}
-          running={decisions.running}
-          onAct={decisions.start}
-          narrow={layout.narrow}
-          next={item.state === "closed" ? layout.next : undefined}
-        />
-      </Column>
+      {isFooterSticky && footer}
       {decisions.question && (
         <ConfirmSheet
           open

@@ -4,7 +4,7 @@ import { useWindowDimensions } from "react-native";
 const MIN_REGULAR_HEIGHT = 700;
 
 /** True on a small phone or with large text, where illustrations shrink to keep the controls in view. */
-export function useIsCompactHeight(): boolean {
+export function useIsSmallScreen(): boolean {
   const { height, fontScale } = useWindowDimensions();
   return height / fontScale < MIN_REGULAR_HEIGHT;
 }
