@@ -18,7 +18,7 @@ export default defineConfig({
         resolve: { alias: { "@": fileURLToPath(new URL("apps/mobile/src", import.meta.url)) } },
         test: {
           name: "unit",
-          include: ["{apps,packages,tools,dev,content}/**/*.test.ts", "test/support/**/*.test.ts"],
+          include: ["{apps,packages,tools,dev,content}/**/*.test.ts", "test/{support,load}/**/*.test.ts"],
         },
       },
       { test: { name: "rules", include: ["test/rules/**/*.test.ts"], ...onEmulators } },
