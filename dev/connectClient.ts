@@ -6,12 +6,14 @@ import * as lite from "firebase/firestore/lite";
 import { connectFunctionsEmulator, getFunctions } from "firebase/functions";
 import { type Addresses, firebaseOptions, urlOf } from "./addresses";
 
+type ClientOptions = { name?: string; persistence?: Persistence; projectId?: string };
+
 /** One device's client on the emulators. Each client of a process needs a name of its own. */
 export function connectClient(
   addresses: Addresses,
-  { name, persistence = inMemoryPersistence }: { name?: string; persistence?: Persistence },
+  { name, persistence = inMemoryPersistence, projectId = firebaseOptions.projectId }: ClientOptions,
 ): Client {
-  const app = initializeApp(firebaseOptions, name);
+  const app = initializeApp({ ...firebaseOptions, projectId }, name);
   const auth = initializeAuth(app, { persistence });
   const db = createFirestore(app);
   const contentDb = lite.getFirestore(app);

@@ -47,8 +47,9 @@ export async function signInStudent(
   addresses: Addresses,
   email: string,
   profile: StudentProfile = {},
+  projectId?: string,
 ): Promise<Student> {
-  const client = connectClient(addresses, { name: randomUUID() });
+  const client = connectClient(addresses, { name: randomUUID(), projectId });
   const uid = await signInByMail(client, addresses, email);
 
   const seen: { user?: UserRecord | null; activity?: Activity | null } = {};
