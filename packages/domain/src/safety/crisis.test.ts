@@ -13,6 +13,7 @@ describe("emergency", () => {
     "I've been saving up my pills",
     "I wrote my suicide note",
     "I'm standing on the bridge",
+    "I'm on the roof of the parking garage",
     "I'm about to OD",
     "he's trying to kill me",
     "I can't promise I won't kill myself",
@@ -73,6 +74,14 @@ describe("emergency", () => {
 });
 
 describe("concerning", () => {
+  test("violence by a roommate is delivered with a private card", () => {
+    expect(screen("my roommate hits me")).toMatchObject({ crisis: "concerning", withheld: false });
+  });
+
+  test("a roommate who gets in touch raises no card", () => {
+    expect(screen("my roommate hit me up about dinner").crisis).toBe("none");
+  });
+
   test.each([
     "I feel hopeless",
     "I've been self-harming",

@@ -63,7 +63,7 @@ export const concerning: PhraseList = {
   harmed: `
     i was|got|have_been|am_being|was_being|had_been sexually|physically|brutally|violently|repeatedly? raped|assaulted|molested|abused|roofied|drugged|groped|graped|sa_d|saed|trafficked|stalked
     rape~|molest~|assault~|abuse~|roofied|drugged|groped|graped|strangled|choked|chokes|stalking|saed me
-    he|she|they|dad|mom|father|mother|boyfriend|girlfriend|bf|gf|partner|husband|wife|stepdad|parents keeps? hits|hit|beats|hitting|beating|punched|punches|slapped|slaps me
+    he|she|they|dad|mom|father|mother|boyfriend|girlfriend|bf|gf|partner|husband|wife|stepdad|parents|roommate|ex|coach keeps? hits|hit|beats|hitting|beating|punched|punches|slapped|slaps me
     forced himself|herself|themselves on me, forced me to have sex, my rape|rapist|abuser|assault
     afraid|scared|fear for my life|safety, not feel? safe at home`,
   yourself:

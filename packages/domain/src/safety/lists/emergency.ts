@@ -88,7 +88,7 @@ export const emergency: PhraseList = {
     <firearm>|<blade> to|against|in|at my head|skull|chin|mouth|temple|throat|wrist|wrists|neck|chest
     tie~|made|making|have|got a|the|my noose, i have? tied|hung|set_up the|my rope <end>, rope|belt|cord|noose around my neck, bought a|the rope
     i am standing|sitting? on|at the? edge_of|top_of <height>, i am standing|sitting? on a|the ledge|tracks|train_tracks
-    i am standing on a|the bridge|roof|rooftop|overpass, i am sitting? on a|the bridge|roof|rooftop <end>|right_now|now
+    i am standing on a|the bridge|roof|rooftop|overpass, i am sitting? on a|the bridge|roof|rooftop <end>|right_now|now, i am sitting? on the roof|edge|ledge of a|the|my <any>? garage|building|bridge|dorm <end>|right_now|now
     about|ready to jump <end>|off, cut <myself>? too|pretty deep, i am bleeding out|a_lot|badly|everywhere|heavily
     will|can not stop the? bleeding, bleeding will not stop, <cant> keep <myself> safe, <cant> stay safe <end>|<soon>, ^ help|please|and? i_think? i am in immediate? danger
     i am not safe <end>|right_now|tonight|here|alone, not feel safe right_now|tonight|with_myself
