@@ -4,7 +4,7 @@ import { Avatar } from "@/components/Avatar";
 import { Screen } from "@/components/Screen";
 import { Touchable } from "@/components/Touchable";
 import { ActiveChatBanner } from "@/features/chat/ActiveChatBanner";
-import { UrgentHelp } from "@/features/chat/compose/UrgentHelp";
+import { UrgentHelpButton } from "@/features/crisis/UrgentHelpButton";
 import { useCurrentChat } from "@/features/chat/useCurrentChat";
 import { ForYouSection } from "@/features/content/ForYouSection";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
@@ -45,7 +45,7 @@ export function HomeScreen(): ReactNode {
       actions={
         <>
           {/* On a small screen the emergency strip can be below the visible area. */}
-          {isSmallScreen && <UrgentHelp />}
+          {isSmallScreen && <UrgentHelpButton />}
           <Touchable
             aria-label="Your profile"
             onPress={() => router.navigate("/profile")}

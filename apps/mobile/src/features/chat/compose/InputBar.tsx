@@ -18,7 +18,7 @@ import { messenger } from "../messenger";
 import { useConnected } from "../useConnected";
 import { enterToSend } from "./enterToSend";
 import { HelperPrompts } from "./HelperPrompts";
-import { UrgentHelp } from "./UrgentHelp";
+import { UrgentHelpButton } from "@/features/crisis/UrgentHelpButton";
 
 const COUNT_FROM = 0.9 * limits.messageLength;
 
@@ -88,7 +88,7 @@ export function InputBar({ chat, peerAtRisk, onSent }: Props): ReactNode {
         </Row>
       )}
       <Row gap="xs" align="flex-end" style={styles.controls}>
-        <UrgentHelp />
+        <UrgentHelpButton />
         <View style={[styles.field, focused && open && styles.focused, !open && styles.closed]}>
           <Composer text={text} textInputProps={inputProps} />
         </View>

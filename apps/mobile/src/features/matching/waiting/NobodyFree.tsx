@@ -7,7 +7,7 @@ import { InlineError } from "@/components/InlineError";
 import { Lantern } from "@/components/Lantern";
 import { Column } from "@/components/Layout";
 import { Screen } from "@/components/Screen";
-import { UrgentHelp } from "@/features/chat/compose/UrgentHelp";
+import { UrgentHelpButton } from "@/features/crisis/UrgentHelpButton";
 import { SafetyCard } from "@/features/chat/SafetyCard";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
 import { useIsCompactHeight } from "@/lib/useIsCompactHeight";
@@ -30,7 +30,11 @@ export function NobodyFree({ request }: { request: RequestView }): ReactNode {
   const problem = ask.error ? explain(ask.error) : ask.data?.refusal && refusalText[ask.data.refusal];
 
   return (
-    <Screen title="Your request" actions={!isFooterSticky && <UrgentHelp />} footer={<EmergencyStrip />}>
+    <Screen
+      title="Your request"
+      actions={!isFooterSticky && <UrgentHelpButton />}
+      footer={<EmergencyStrip />}
+    >
       {crisis !== "none" && <SafetyCard />}
       <Centerpiece
         picture={<Lantern size={size} lit={false} />}

@@ -16,7 +16,7 @@ import { Screen } from "@/components/Screen";
 import { Sheet } from "@/components/Sheet";
 import { Text } from "@/components/Text";
 import { useAlertPermission, useAllowAlerts } from "@/features/alerts/useAlerts";
-import { UrgentHelp } from "@/features/chat/compose/UrgentHelp";
+import { UrgentHelpButton } from "@/features/crisis/UrgentHelpButton";
 import { SafetyCard } from "@/features/chat/SafetyCard";
 import { EmergencyStrip } from "@/features/crisis/EmergencyStrip";
 import { useTopicLabel } from "@/features/session/useTopics";
@@ -74,7 +74,7 @@ export function Searching({ request }: { request: RequestView }): ReactNode {
   return (
     <Screen
       title="Finding a peer"
-      actions={!isFooterSticky && <UrgentHelp />}
+      actions={!isFooterSticky && <UrgentHelpButton />}
       footer={
         <>
           <EmergencyStrip />

@@ -1,9 +1,9 @@
 import { LifebuoyIcon } from "phosphor-react-native/src/icons/Lifebuoy";
 import { type ReactNode, useState } from "react";
 import { IconAction } from "@/components/IconAction";
-import { CrisisSheet } from "@/features/crisis/CrisisSheet";
+import { CrisisSheet } from "./CrisisSheet";
 
-export function UrgentHelp(): ReactNode {
+export function UrgentHelpButton(): ReactNode {
   const [open, setOpen] = useState(false);
   return (
     <>
