@@ -3,12 +3,16 @@ import { StyleSheet, View } from "react-native";
 import { Text } from "@/components/Text";
 import { useAnnouncement } from "@/lib/useAnnouncement";
 
-/** Has a screen reader say `text` whenever it changes. Nothing is seen. */
-export function Announcer({ text }: { text: string | null }): ReactNode {
+function Announcement({ text }: { text: string }): ReactNode {
   useAnnouncement(text);
+  return <Text>{text}</Text>;
+}
+
+/** An invisible live region. A screen reader announces `text` whenever it or `revision` changes. */
+export function Announcer({ text, revision }: { text: string | null; revision?: number }): ReactNode {
   return (
     <View role="status" style={styles.unseen}>
-      {text ? <Text>{text}</Text> : null}
+      {text ? <Announcement key={revision} text={text} /> : null}
     </View>
   );
 }

@@ -219,3 +219,16 @@ test("Chat summary keeps crisis contacts, and drops the last messages after ten 
   expect(screen.queryByText("take care")).toBeNull();
   expect(screen.getByRole("button", { name: "Call 988" })).toBeOnTheScreen();
 });
+
+test("two identical consecutive messages are both announced", async () => {
+  await openChat("seeker");
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
+
+  await receive({ body: "yeah" });
+  await receive({ body: "yeah" }, { body: "yeah" });
+
+  const announcements = AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(
+    ([text]) => text,
+  );
+  expect(announcements).toEqual(["QuietOtter: yeah", "QuietOtter: yeah"]);
+});

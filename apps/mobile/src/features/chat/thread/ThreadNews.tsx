@@ -19,5 +19,5 @@ export function ThreadNews({ entries, username }: { entries: Entry[]; username: 
       ids: new Set(news.map(({ id }) => id)),
       text: fresh.map((entry) => spoken(entry, username)).join(" "),
     });
-  return <Announcer text={told.text} />;
+  return <Announcer text={told.text} revision={told.ids.size} />;
 }
