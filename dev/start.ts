@@ -63,7 +63,8 @@ async function run(): Promise<void> {
   const reach = addresses.host === LOOPBACK ? "--localhost" : "--lan";
   const metro = bundleDevApp(["start", reach, `--port=${addresses.ports.app}`], {
     ...untilStopped,
-    env: { REACT_NATIVE_PACKAGER_HOSTNAME: addresses.host },
+    // With lazy bundling, each `import()` would wait for Metro on first use.
+    env: { REACT_NATIVE_PACKAGER_HOSTNAME: addresses.host, EXPO_NO_METRO_LAZY: "1" },
   });
   try {
     const [seeding, serving] = await Promise.all([
