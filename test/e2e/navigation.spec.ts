@@ -25,6 +25,17 @@ test("the browser's Back restores the focus on the previous screen", async ({ op
   await expect(signInButton).toBeFocused();
 });
 
+test("the browser's Back returns to the previous tab after a repeat visit", async ({ openApp }) => {
+  const page = await openApp(await newStudent(await newCampus()));
+  await getTab(page, "Profile").click();
+  await expect(page).toHaveURL("/profile");
+  await getTab(page, "Home").click();
+  await expect(page).toHaveURL("/");
+
+  await page.goBack();
+  await expect(getTab(page, "Profile")).toHaveAttribute("aria-selected", "true");
+});
+
 test("an unsent request keeps its topic after Back", async ({ openApp }) => {
   const page = await openApp(await newStudent(await newCampus()), { path: "/request" });
   await page.getByRole("radio", { name: "Sleep" }).click();

@@ -15,7 +15,8 @@ export function TabPage({ children }: { children: ReactNode }): ReactNode {
 export function TabsLayout(): ReactNode {
   return (
     <Tabs
-      backBehavior="history"
+      // "history" drops repeat visits, which desynchronizes it from the browser's own history.
+      backBehavior={Platform.OS === "web" ? "fullHistory" : "history"}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => <TabPage>{children}</TabPage>}
       tabBar={(props) => <TabStrip {...props} />}
