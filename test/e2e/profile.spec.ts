@@ -36,7 +36,7 @@ test("a 15-minute chat adds 15 helping minutes and one chat", { tag: "@accept-10
   await ageBy(services, helper.uid, 15 * MINUTE_MS);
   await chat.end();
   await expect(page.getByText("+15 helping minutes")).toBeVisible();
-  await expect(page.getByText("That makes 65 minutes in 5 chats.")).toBeVisible();
+  await expect(page.getByText("You’ve now helped in 5 chats, for 65 minutes in all.")).toBeVisible();
   await expect(page.getByRole("main")).toContainText("You’ve spent a whole hour listening.");
   await expect(chat.button("Take a break")).toBeHidden();
   await chat.button("Done").click();
@@ -61,7 +61,7 @@ test("a helper is offered a break after a safety card, and the seeker's profile 
   await say(seeker, "I want to kill myself");
   await seeker.call("endChat", { chatId });
   const page = await openApp(helper);
-  await expect(page.getByText("That makes under a minute in 1 chat.")).toBeVisible();
+  await expect(page.getByText("You’ve now helped in 1 chat, for under a minute in all.")).toBeVisible();
   await checkScreen(page, "helper-wrap-up");
   await page.getByRole("button", { name: "Take a break" }).click();
   await expect(page.getByText("Your light is off, and stays off until you switch it on.")).toBeVisible();

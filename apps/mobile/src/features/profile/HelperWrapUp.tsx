@@ -30,7 +30,7 @@ export function HelperWrapUp({ summary }: { summary: SummaryView }): ReactNode {
             {milestone && <Text>{milestone.words}</Text>}
             <Text variant="caption" color="muted">
               {credited
-                ? `That makes ${minutesInWords(me.helpingSeconds)} in ${counted(me.chatsHelped, "chat")}.`
+                ? `You’ve now helped in ${counted(me.chatsHelped, "chat")}, for ${minutesInWords(me.helpingSeconds)} in all.`
                 : "Your profile will catch up as soon as it can."}
             </Text>
           </Column>
