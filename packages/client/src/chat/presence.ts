@@ -38,7 +38,7 @@ export type Presence = {
 export function openPresence({ client, get, set }: ChatContext, seated: Seated, events: Events): Presence {
   const { clock, db } = client;
   const ownRef = doc(db, "chats", seated.id, "marks", seated.seat);
-  const own = { seenAt: 0, typingAt: 0, checkDownAt: 0, saidGone: false, shutOut: false };
+  const own = { seenAt: 0, typingAt: 0, typingAckedAt: 0, checkDownAt: 0, saidGone: false, shutOut: false };
   const keys = { at: 0, hasText: false };
   let peer: Mark | null | undefined;
   let tickedAt = Date.now();
@@ -82,9 +82,9 @@ export function openPresence({ client, get, set }: ChatContext, seated: Seated, 
 
   async function sayTyping(typing: boolean): Promise<void> {
     own.typingAt = typing ? clock.now() : 0;
+    own.typingAckedAt = 0;
     await write({ typingAt: typing ? serverTimestamp() : null });
-    // A message sent meanwhile may have overtaken the mark, which then still needs clearing.
-    if (own.typingAt) own.typingAt = clock.now();
+    if (own.typingAt) own.typingAckedAt = clock.now();
   }
 
   function lastLineAt(seat: string): number {
@@ -98,10 +98,12 @@ export function openPresence({ client, get, set }: ChatContext, seated: Seated, 
   function markSelf(now: number): void {
     const spokeAt = lastLineAt(seated.seat);
     const paused = now - keys.at >= TYPING_PAUSE_MS;
-    const shownTyping = own.typingAt > spokeAt;
-    if (keys.hasText && !paused && (!shownTyping || now - own.typingAt >= TYPING_RENEWAL_MS))
+    // A message between `typingAt` and `typingAckedAt` may or may not have superseded the mark.
+    const isShownTyping = own.typingAt > spokeAt;
+    const mayBeShownTyping = own.typingAckedAt > spokeAt;
+    if (keys.hasText && !paused && (!isShownTyping || now - own.typingAt >= TYPING_RENEWAL_MS))
       void sayTyping(true);
-    else if (shownTyping && paused) void sayTyping(false);
+    else if (mayBeShownTyping && paused) void sayTyping(false);
     // A beat that seems to lie ahead was timed before the clock was corrected.
     else if (Math.abs(now - Math.max(own.seenAt, spokeAt)) >= BEAT_MS) void beat();
   }
