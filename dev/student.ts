@@ -11,6 +11,9 @@ import { deleteApp } from "firebase/app";
 import type { Addresses } from "./addresses";
 import { connectClient } from "./connectClient";
 import { signInByMail } from "./mailbox";
+import { enableStreamRecovery } from "./streamRecovery";
+
+enableStreamRecovery();
 
 export type StudentProfile = Partial<Preferences & { username: string }>;
 
