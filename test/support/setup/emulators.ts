@@ -42,7 +42,13 @@ export async function startTestStack(functionsEntry?: string): Promise<() => Pro
   };
 }
 
+/** In a test run, the JVM's optimizing compiler costs the Firestore emulator more CPU than it saves. */
+export function limitJvmCompilation() {
+  process.env.JAVA_TOOL_OPTIONS ??= "-XX:TieredStopAtLevel=1";
+}
+
 /** Global setup for Vitest. */
 export default function setUpEmulators() {
+  limitJvmCompilation();
   return startTestStack();
 }

@@ -4,10 +4,10 @@ import sirv from "sirv";
 import { bundleDevApp } from "../../../dev/stack/expo";
 import { fromRoot } from "../../../dev/stack/settings";
 import { addresses, attached } from "../stack";
-import { startTestStack } from "./emulators";
+import { limitJvmCompilation, startTestStack } from "./emulators";
 
 /** Starts the emulators and serves a production-mode web export of the dev entry. Returns the teardown. */
-export default async function setUpWebApp(): Promise<() => Promise<void>> {
+export async function startWebApp(): Promise<() => Promise<void>> {
   if (attached) return startTestStack();
 
   const outputDirectory = fromRoot(`dev/app/dist/web-${addresses.ports.app}`);
@@ -22,4 +22,10 @@ export default async function setUpWebApp(): Promise<() => Promise<void>> {
     server.close().closeAllConnections();
     await tearDownEmulators();
   };
+}
+
+/** Global setup for Playwright. */
+export default function setUpWebApp() {
+  limitJvmCompilation();
+  return startWebApp();
 }
